@@ -108,7 +108,10 @@ function writeBody(clientRequest: ClientRequest, { bodyText, bodyFilePath }: Tra
   file.pipe(clientRequest).on('close', () => file.destroy());
 }
 
-async function sendRequest(agent: https.Agent, request: TransportRequest) {
+async function sendRequest(
+  agent: https.Agent,
+  request: TransportRequest,
+): Promise<TransportResponse> {
   const { url, method, timeoutMs, bodyText = '', bodyFilePath, responseFilePath } = request;
   const bodySizeBytes =
     bodyFilePath === undefined ? Buffer.byteLength(bodyText) : (await stat(bodyFilePath)).size;
@@ -127,6 +130,12 @@ async function sendRequest(agent: https.Agent, request: TransportRequest) {
       writeBody(clientRequest.on('response', resolve).on('error', reject), request);
     });
     return await readResponse(response, responseFilePath);
+  } catch (error) {
+    // Like the native clients, repeat a GET whose pooled connection the host had already closed.
+    const isReset = (error as NodeJS.ErrnoException).code === 'ECONNRESET';
+    const isStale = isReset && clientRequest.reusedSocket && !response;
+    if (isStale && method === 'GET') return sendRequest(agent, request);
+    throw error;
   } finally {
     // The host can answer, with 401 for example, before it has read the whole upload.
     if (!clientRequest.writableEnded) clientRequest.destroy();
