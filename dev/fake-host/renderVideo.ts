@@ -47,8 +47,9 @@ export async function renderVideo(job: EngineJob, signal: AbortSignal): Promise<
 }
 
 async function createEncoder() {
-  const { default: library } = await import('h264-mp4-encoder');
-  return library.createH264MP4Encoder();
+  const library = await import('h264-mp4-encoder');
+  // Node puts the exports of this bundle under `default`, and tsx and Babel do not.
+  return (library.default ?? library).createH264MP4Encoder();
 }
 
 /** H.264 needs even dimensions. */

@@ -24,8 +24,10 @@ export function isDiskFullError(error: unknown): boolean {
 /** Omits the message of an error from a library, because it can quote a prompt. */
 export function describeError(error: unknown): string {
   if (error instanceof EngineError || error instanceof RequestError) return error.message;
-  const { name = 'Error', code, syscall } = getErrorFields(error);
-  return [name, code, syscall].filter(Boolean).join(' ');
+  const { name = 'Error', message = '', stack = '', code, syscall } = getErrorFields(error);
+  const framesText = stack.split(`${message}\n`)[1] ?? '';
+  const topFrame = /^ +(at .+)/.exec(framesText)?.[1];
+  return [name, code, syscall, topFrame].filter(Boolean).join(' ');
 }
 
 function getErrorFields(error: unknown): Partial<NodeJS.ErrnoException> {

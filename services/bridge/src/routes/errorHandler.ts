@@ -8,7 +8,7 @@ export function createErrorHandler(emitEvent: BridgeEventListener) {
   return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
     const response = toErrorResponse(error);
     if (response.code === 'internal_error') {
-      const message = `${request.method} ${request.routeOptions.url} failed: ${response.message}`;
+      const message = `${request.method} ${request.routeOptions.url} failed: ${describeError(error)}`;
       emitEvent({ type: 'internal_error', message });
     }
     reply.code(HTTP_STATUS_BY_ERROR_CODE[response.code]).type('application/json').send(response);
@@ -27,9 +27,8 @@ function toErrorResponse(error: FastifyError): ErrorResponse {
   if (error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY') {
     return { code: 'unauthorized', message: 'The device was removed during the request' };
   }
-  const isClientError = error.code === 'ECONNRESET' || (error.statusCode ?? 500) < 500;
-  return {
-    code: isClientError ? 'invalid_request' : 'internal_error',
-    message: describeError(error),
-  };
+  if (error.code === 'ECONNRESET' || (error.statusCode ?? 500) < 500) {
+    return { code: 'invalid_request', message: `Request is malformed: ${error.code}` };
+  }
+  return { code: 'internal_error', message: 'The console of the bridge shows the cause' };
 }
