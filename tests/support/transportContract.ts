@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdtemp, readdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import http from 'node:http';
@@ -7,14 +7,17 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer, text } from 'node:stream/consumers';
 
+import sharp from 'sharp';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import type { Transport } from '../../apps/mobile/src/device/types';
+import { startFakeHost } from '../../dev/fake-host/fakeHost';
 import { startHttpsServer, startServer } from './loopbackServers';
 
 const LONG_TIMEOUT_MS = 30_000;
 const SHORT_TIMEOUT_MS = 300;
 const OTHER_SHA256 = '0'.repeat(64);
+const JSON_HEADERS = { 'content-type': 'application/json' };
 const LARGE_BODY = randomBytes(30_000_000);
 
 const respondOk = (_request, response) => response.end('ok');
@@ -246,12 +249,6 @@ export function describeTransportContract(createTransport: () => Transport & { c
       expect(server.requests[0].headers['content-length']).toBe(String(LARGE_BODY.length));
     });
 
-    it('returns a 401 that the server sends before reading the body', async () => {
-      const server = await startHttpsServer((_request, response) => response.writeHead(401).end());
-
-      expect(await uploadLargeFile(server)).toMatchObject({ statusCode: 401 });
-    });
-
     it('rejects with timeout when the server stops reading', async () => {
       const server = await startConnectedServer(() => {});
 
@@ -327,6 +324,55 @@ export function describeTransportContract(createTransport: () => Transport & { c
       await symlink('/dev/full', filePath);
 
       await expectErrorCode(downloadFile(await startHttpsServer(respondOk)), 'file_error');
+    });
+  });
+
+  describe('with the fake host', () => {
+    /** Pairs as manual entry does, and returns a function that sends an authorized request. */
+    async function pairWithFakeHost() {
+      const { baseUrl, pin, close } = await startFakeHost();
+      onTestFinished(close);
+      const certificateSha256 = await transport.fetchCertificateSha256(baseUrl, LONG_TIMEOUT_MS);
+      const getRoute = (path) => ({ url: baseUrl + path, certificateSha256 });
+      const { bodyText } = await sendRequest(getRoute('/v1/handshake'), {
+        method: 'POST',
+        headers: JSON_HEADERS,
+        bodyText: JSON.stringify({ pin, deviceId: randomUUID(), deviceName: 'Phone' }),
+      });
+      const authorization = `Bearer ${JSON.parse(bodyText).token}`;
+      return (path, { headers, ...overrides } = {}) =>
+        sendRequest(getRoute(path), { ...overrides, headers: { ...headers, authorization } });
+    }
+
+    it('uploads an image and downloads the stored file', async () => {
+      const sendToHost = await pairWithFakeHost();
+      const image = sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } });
+      await image.png().toFile(filePath);
+      const responseFilePath = join(directory, 'download');
+
+      const { bodyText } = await sendToHost(`/v1/media/${randomUUID()}`, {
+        method: 'PUT',
+        headers: { 'content-type': 'application/octet-stream' },
+        bodyFilePath: filePath,
+      });
+      const media = JSON.parse(bodyText);
+      await sendToHost(media.remotePath, { responseFilePath });
+
+      const sha256 = hash('sha256', await readFile(responseFilePath));
+      expect(media).toMatchObject({ width: 64, height: 48, sha256 });
+    });
+
+    it('returns 401 for a large upload after a DELETE has revoked the token', async () => {
+      const sendToHost = await pairWithFakeHost();
+      await sendToHost('/v1/device', { method: 'DELETE', headers: JSON_HEADERS, bodyText: '{}' });
+      await writeFile(filePath, LARGE_BODY);
+
+      const response = await sendToHost(`/v1/media/${randomUUID()}`, {
+        method: 'PUT',
+        bodyFilePath: filePath,
+      });
+
+      expect(response.statusCode).toBe(401);
     });
   });
 }
