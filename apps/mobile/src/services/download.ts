@@ -1,0 +1,47 @@
+import type { Asset } from '../stores/records';
+import { AppError, getErrorCode } from '../utils/appError';
+import type { CoreContext } from './context';
+import { createHostClient } from './hostClient';
+import { addFile, createTemporaryFilePath, deleteFiles } from './mediaFiles';
+
+/** The original or the thumbnail of an asset. */
+export interface AssetFile {
+  asset: Asset;
+  localUri: string;
+}
+
+/** Downloads to a temporary file, and moves that into the media directory once it is verified. */
+export async function downloadAssetFile(context: CoreContext, { asset, localUri }: AssetFile) {
+  const { device, stores } = context;
+  const host = stores.hosts.getRecord(asset.hostId);
+  if (!host || !asset.remotePath)
+    throw new AppError('file_unavailable', `Asset ${asset.id} has no paired host`);
+
+  const isOriginal = localUri === asset.localUri;
+  const remotePath = isOriginal ? asset.remotePath : `${asset.remotePath}/thumbnail`;
+  const temporaryFilePath = createTemporaryFilePath(context);
+  try {
+    await createHostClient(context, host.id).downloadMedia(remotePath, temporaryFilePath);
+    if (isOriginal) await verifyOriginal(context, asset, temporaryFilePath);
+    await addFile(context, temporaryFilePath, localUri);
+  } catch (error) {
+    await device.fileStore.deletePath(temporaryFilePath);
+    if (getErrorCode(error) !== 'not_found') throw error;
+    stores.assets.updateRecord(asset.id, { downloadPolicy: 'unavailable' });
+    throw new AppError('file_unavailable', `Host ${host.id} no longer has ${remotePath}`);
+  }
+
+  const wasDeletedMeanwhile = stores.assets.getRecord(asset.id)?.deleted !== false;
+  if (wasDeletedMeanwhile) await deleteFiles(context, [localUri]);
+}
+
+async function verifyOriginal({ device }: CoreContext, asset: Asset, filePath: string) {
+  const sizeBytes = await device.fileStore.getFileSizeBytes(filePath);
+  const sha256 = await device.fileStore.getFileSha256(filePath);
+  if (sizeBytes !== asset.sizeBytes || sha256 !== asset.sha256) {
+    throw new AppError(
+      'download_corrupt',
+      `Content mismatch for ${asset.remotePath}: expected ${asset.sizeBytes} bytes with sha256 ${asset.sha256}, received ${sizeBytes} bytes with ${sha256}`,
+    );
+  }
+}
