@@ -1,6 +1,7 @@
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
+import { parseDigits } from './digits';
 import { LIMITS } from './limits';
 
 export const DEFAULT_PORT = 47810;
@@ -45,8 +46,7 @@ export function parseHostAddress(text: string): ParsedAddress {
 }
 
 export function parsePort(text: string): number | undefined {
-  const digits = text.normalize('NFKC').trim();
-  return /^\d+$/.test(digits) ? portSchema.safeParse(Number(digits)).data : undefined;
+  return parseDigits(text, portSchema);
 }
 
 export function formatBaseUrl(hostname: string, port: number): string {

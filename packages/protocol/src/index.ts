@@ -1,4 +1,5 @@
 export * from './address';
+export * from './digits';
 export * from './errors';
 export * from './host';
 export * from './job';

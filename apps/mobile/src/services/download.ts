@@ -1,13 +1,36 @@
-import type { Asset } from '../stores/records';
+import type { Asset, Host } from '../stores/records';
 import { AppError, getErrorCode } from '../utils/appError';
+import { compareNewestFirst } from '../utils/assets';
 import type { CoreContext } from './context';
 import { createHostClient } from './hostClient';
-import { addFile, createTemporaryFilePath, deleteFiles } from './mediaFiles';
+import { addFile, createTemporaryFilePath, deleteFiles, hasFile } from './mediaFiles';
 
 /** The original or the thumbnail of an asset. */
 export interface AssetFile {
   asset: Asset;
   localUri: string;
+}
+
+/** The files to download from `hosts` unasked: thumbnails before originals, and newest first. */
+export function listMissingFiles(
+  context: CoreContext,
+  assets: Asset[],
+  hosts: Host[],
+): AssetFile[] {
+  const hostIds = new Set<string | undefined>(hosts.map((host) => host.id));
+  const thumbnails: AssetFile[] = [];
+  const originals: AssetFile[] = [];
+  for (const asset of assets) {
+    const { deleted, downloadPolicy, hostId, localUri, thumbnailUri } = asset;
+    if (deleted || downloadPolicy === 'unavailable' || !hostIds.has(hostId)) continue;
+    if (thumbnailUri && !hasFile(context, thumbnailUri))
+      thumbnails.push({ asset, localUri: thumbnailUri });
+    if (downloadPolicy === 'automatic' && !hasFile(context, localUri))
+      originals.push({ asset, localUri });
+  }
+  return [thumbnails, originals].flatMap((files) =>
+    files.sort((left, right) => compareNewestFirst(left.asset, right.asset)),
+  );
 }
 
 /** Downloads to a temporary file, and moves that into the media directory once it is verified. */

@@ -1,9 +1,8 @@
 import { getConnection, getFailureState } from '../stores/connections';
 import type { Asset } from '../stores/records';
 import { getErrorCode } from '../utils/appError';
-import { compareNewestFirst } from '../utils/assets';
 import type { CoreContext } from './context';
-import { type AssetFile, downloadAssetFile } from './download';
+import { type AssetFile, downloadAssetFile, listMissingFiles } from './download';
 import { getFilePath, hasFile } from './mediaFiles';
 
 const WORKER_COUNT = 2;
@@ -12,7 +11,7 @@ const MAX_BACKOFF_MS = 60_000;
 
 export type Downloader = ReturnType<typeof createDownloader>;
 
-/** Schedules downloads: thumbnails before originals, newest first, two at a time. */
+/** Schedules downloads two at a time, and repeats a failed one with backoff. */
 export function createDownloader(context: CoreContext) {
   const { stores } = context;
   const activeDownloads = new Map<string, Promise<void>>();
@@ -20,29 +19,13 @@ export function createDownloader(context: CoreContext) {
   const workers = new Set<Promise<void>>();
   let waitingFiles: AssetFile[] = [];
 
-  /** The files that download without the user asking, in download order. */
-  function listMissingFiles(): AssetFile[] {
-    const thumbnails: AssetFile[] = [];
-    const originals: AssetFile[] = [];
-    for (const asset of stores.assets.listRecords()) {
-      const { deleted, downloadPolicy, hostId, localUri, thumbnailUri } = asset;
-      if (deleted || downloadPolicy === 'unavailable' || !stores.hosts.getRecord(hostId)) continue;
-      if (thumbnailUri && !hasFile(context, thumbnailUri))
-        thumbnails.push({ asset, localUri: thumbnailUri });
-      if (downloadPolicy === 'automatic' && !hasFile(context, localUri))
-        originals.push({ asset, localUri });
-    }
-    return [thumbnails, originals].flatMap((files) =>
-      files.sort((left, right) => compareNewestFirst(left.asset, right.asset)),
-    );
-  }
-
   /** Replaces the waiting list, and resolves once it is empty. It never rejects. */
   async function downloadMissingFiles() {
-    waitingFiles = listMissingFiles().filter(
-      ({ asset, localUri }) =>
-        getConnection(stores, asset.hostId).state === 'online' &&
-        (backoffs.get(localUri)?.retryAtMs ?? 0) <= Date.now(),
+    const onlineHosts = stores.hosts
+      .listRecords()
+      .filter((host) => getConnection(stores, host.id).state === 'online');
+    waitingFiles = listMissingFiles(context, stores.assets.listRecords(), onlineHosts).filter(
+      ({ localUri }) => (backoffs.get(localUri)?.retryAtMs ?? 0) <= Date.now(),
     );
     while (workers.size < WORKER_COUNT) {
       const worker = runWorker().finally(() => workers.delete(worker));
@@ -99,5 +82,5 @@ export function createDownloader(context: CoreContext) {
     stores.session.setState({ hasFileWriteFailed: false });
   }
 
-  return { listMissingFiles, downloadMissingFiles, ensureOriginal, resetBackoff };
+  return { downloadMissingFiles, ensureOriginal, resetBackoff };
 }

@@ -1,4 +1,4 @@
-import { errorResponseSchema, HTTP_STATUS_BY_ERROR_CODE, parseJson } from '@nearbrush/protocol';
+import { errorResponseSchema, type HttpErrorCode, parseJson } from '@nearbrush/protocol';
 
 import {
   TRANSPORT_ERROR_CODES,
@@ -12,6 +12,12 @@ import { waitUntilForeground } from './lifecycle';
 
 const JSON_TIMEOUT_MS = 5000;
 const FILE_TIMEOUT_MS = 30_000;
+
+/** For a response without an error body. Android drops the body of a 401 to an upload. */
+const ERROR_CODE_BY_STATUS: Record<number, HttpErrorCode> = {
+  401: 'unauthorized',
+  507: 'out_of_memory',
+};
 
 export interface Endpoint {
   baseUrl: string;
@@ -74,13 +80,11 @@ function createResponseError(
   { method, path }: HostRequest,
   { statusCode, bodyText }: TransportResponse,
 ) {
-  const message = `${method} ${path} returned status ${statusCode}`;
-  if (statusCode === HTTP_STATUS_BY_ERROR_CODE.out_of_memory)
-    return new AppError('out_of_memory', message);
-  return new AppError(
-    parseJson(bodyText, errorResponseSchema)?.code ?? 'invalid_response',
-    message,
-  );
+  const code =
+    parseJson(bodyText, errorResponseSchema)?.code ??
+    ERROR_CODE_BY_STATUS[statusCode] ??
+    'invalid_response';
+  return new AppError(code, `${method} ${path} returned status ${statusCode}`);
 }
 
 /**

@@ -1,19 +1,23 @@
-import type { Session } from '../stores/sessionStore';
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { CoreContext } from './context';
 
-export function waitUntilForeground(context: CoreContext): Promise<void> {
-  return waitForSession(context, (session) => session.isForeground);
+export function waitUntilForeground({ stores }: CoreContext): Promise<void> {
+  return waitForState(stores.session, (session) => session.isForeground);
 }
 
-export function waitUntilLibraryLoaded(context: CoreContext): Promise<void> {
-  return waitForSession(context, (session) => session.isLibraryLoaded);
+export function waitUntilLibraryLoaded({ stores }: CoreContext): Promise<void> {
+  return waitForState(stores.session, (session) => session.isLibraryLoaded);
 }
 
-async function waitForSession({ stores }: CoreContext, isReached: (session: Session) => boolean) {
-  if (isReached(stores.session.getState())) return;
+export async function waitForState<State>(
+  store: Pick<StoreApi<State>, 'getState' | 'subscribe'>,
+  isReached: (state: State) => boolean,
+) {
+  if (isReached(store.getState())) return;
   await new Promise<void>((resolve) => {
-    const unsubscribe = stores.session.subscribe((session) => {
-      if (!isReached(session)) return;
+    const unsubscribe = store.subscribe((state) => {
+      if (!isReached(state)) return;
       unsubscribe();
       resolve();
     });

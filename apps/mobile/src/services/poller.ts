@@ -5,6 +5,7 @@ import type { Host } from '../stores/records';
 import { coalesceCalls } from '../utils/coalesceCalls';
 import type { CoreContext } from './context';
 import { listPendingTombstones, sendPendingDeletions } from './deletion';
+import { listMissingFiles } from './download';
 import type { Downloader } from './downloader';
 import { relocateHost } from './hostDiscovery';
 import { waitUntilLibraryLoaded } from './lifecycle';
@@ -101,13 +102,14 @@ export function createPoller(context: CoreContext, downloader: Downloader) {
     );
   }
 
-  function needsPolling({ id, isActive }: Host): boolean {
+  function needsPolling(host: Host): boolean {
+    const { id, isActive } = host;
     return (
       isActive ||
       stores.drafts.listRecords().some((draft) => draft.submission?.hostId === id) ||
       listUnfinishedJobs(stores, id).length > 0 ||
       listPendingTombstones(stores, id).length > 0 ||
-      downloader.listMissingFiles().some(({ asset }) => asset.hostId === id)
+      listMissingFiles(context, stores.assets.listRecords(), [host]).length > 0
     );
   }
 

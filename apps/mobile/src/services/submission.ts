@@ -2,7 +2,7 @@ import { type JobKind, LIMITS } from '@nearbrush/protocol';
 import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 
 import { getDraft } from '../stores/drafts';
-import type { Asset, Draft, Host, Job } from '../stores/records';
+import type { Draft, Host, Job } from '../stores/records';
 import { AppError } from '../utils/appError';
 import { buildGenerationSettings, buildUpscaleSettings } from '../utils/draftSettings';
 import type { AppContext } from './context';
@@ -48,13 +48,6 @@ export async function retryJob(context: AppContext, job: Job) {
   const { kind, settings, sourceAssetId, referenceAssetId } = job;
   await enqueueJobs(context, job.hostId, [{ id, kind, settings, sourceAssetId, referenceAssetId }]);
   if (context.stores.jobs.getRecord(job.id)) await clearJobs(context, [job]);
-}
-
-export async function submitUpscale(context: AppContext, host: Host, source: Asset, jobId: string) {
-  const settings = buildUpscaleSettings(source);
-  await enqueueJobs(context, host.id, [
-    { id: jobId, kind: 'upscale', settings, sourceAssetId: source.id },
-  ]);
 }
 
 function planSubmission(

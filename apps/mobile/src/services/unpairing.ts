@@ -1,6 +1,7 @@
-import { getFailureState } from '../stores/connections';
+import { getConnection, getFailureState } from '../stores/connections';
 import { listHostJobs } from '../stores/jobs';
 import type { Asset, Host } from '../stores/records';
+import { ignoreErrorCode } from '../utils/appError';
 import type { AppContext } from './context';
 import { createHostClient } from './hostClient';
 import { activateHost } from './hosts';
@@ -22,8 +23,7 @@ export async function forgetHost(
   hostId: string,
   { shouldPurge, isForced }: { shouldPurge: boolean; isForced: boolean },
 ): Promise<ForgetWarning | undefined> {
-  await context.poller.refreshHost(hostId);
-  const isHostUnreachable = context.stores.connections.getState()[hostId]?.state !== 'online';
+  const isHostUnreachable = !(await checkHostOnline(context, hostId));
   if (!isHostUnreachable) await downloadOriginals(context, listMissingOriginals(context, hostId));
 
   const lostAssetCount = listMissingOriginals(context, hostId).length;
@@ -49,7 +49,9 @@ export async function eraseEverything(
   await waitUntilLibraryLoaded(context);
   await Promise.all(
     stores.hosts.listRecords().map(async ({ id }) => {
-      if ((await revokeDevice(context, id, true)) || isForced) await removeHost(context, id);
+      const isPurged =
+        (await checkHostOnline(context, id)) && (await revokeDevice(context, id, true));
+      if (isPurged || isForced) await removeHost(context, id);
     }),
   );
   const unreachableHosts = stores.hosts.listRecords();
@@ -87,10 +89,19 @@ async function downloadOriginals({ downloader }: AppContext, assets: Asset[]) {
   }
 }
 
-/** Resolves to whether the host confirmed it. */
+async function checkHostOnline({ poller, stores }: AppContext, hostId: string): Promise<boolean> {
+  await poller.pollHost(hostId);
+  return getConnection(stores, hostId).state === 'online';
+}
+
+/**
+ * Resolves to whether the host confirmed it. The token has just worked, so `unauthorized` means
+ * that the transport repeated a request that had succeeded.
+ */
 function revokeDevice(context: AppContext, hostId: string, shouldPurge: boolean): Promise<boolean> {
   return createHostClient(context, hostId)
     .revokeDevice(shouldPurge)
+    .catch(ignoreErrorCode('unauthorized'))
     .then(
       () => true,
       () => false,

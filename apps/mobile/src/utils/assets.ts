@@ -1,6 +1,8 @@
-import type { JobKind } from '@nearbrush/protocol';
+import type { ImageSize, JobKind, MediaType } from '@nearbrush/protocol';
 
+import { t } from '../i18n';
 import type { Asset } from '../stores/records';
+import { formatImageSize, formatPromptTitle } from './format';
 
 /** ISO timestamps sort by code unit. `localeCompare` calls into the platform on Hermes, and is slow. */
 export function compareDescending(left: string, right: string): number {
@@ -17,4 +19,38 @@ export function getAssetJobKind(asset: Asset): JobKind | undefined {
   if (asset.origin === 'upscaled') return 'upscale';
   if (asset.type === 'video') return 'i2v';
   return asset.parentAssetId ? 'edit' : 't2i';
+}
+
+export function getAssetTitle(asset: Asset): string {
+  if (asset.origin === 'upscaled') return t('common.upscaledTo', { size: formatImageSize(asset) });
+  return asset.settings ? formatPromptTitle(asset.settings.prompt) : t('common.importedImage');
+}
+
+export interface AssetFilter {
+  mediaType?: MediaType;
+  /** Matches a substring of the prompt, in any letter case. */
+  query?: string;
+}
+
+/** The assets that the Gallery shows, newest first. */
+export function filterAssets(assets: Asset[], { mediaType, query = '' }: AssetFilter): Asset[] {
+  const searchText = normalizeSearchText(query);
+  return assets
+    .filter((asset) => !asset.deleted && (!mediaType || asset.type === mediaType))
+    .filter(
+      (asset) =>
+        !searchText || normalizeSearchText(asset.settings?.prompt ?? '').includes(searchText),
+    )
+    .sort(compareNewestFirst);
+}
+
+/** The largest size within `bounds` that has the aspect ratio of `size`. */
+export function fitSize(size: ImageSize, bounds: ImageSize): ImageSize {
+  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+  return { width: size.width * scale, height: size.height * scale };
+}
+
+// Keyboards differ in the apostrophes, spaces and Unicode forms that they produce.
+function normalizeSearchText(text: string): string {
+  return text.normalize('NFKC').replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim().toLowerCase();
 }

@@ -6,6 +6,7 @@ const MINUTE_SEC = 60;
 const HOUR_SEC = 3600;
 const DAY_SEC = 86_400;
 const GIGABYTE = 1024 * MEGABYTE;
+const MAX_TITLE_CODE_POINTS = 120;
 
 export function formatDuration(durationSec: number): string {
   const seconds = Math.max(1, Math.round(durationSec));
@@ -66,4 +67,11 @@ export function formatImageSize({ width, height }: ImageSize): string {
 /** Joins the parts of a caption, and skips the absent ones. */
 export function joinCaption(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** The start of a prompt on one line, for rows and screen reader labels. */
+export function formatPromptTitle(prompt: string): string {
+  const codePoints = Array.from(prompt.replace(/\s+/g, ' ').trim());
+  const title = codePoints.slice(0, MAX_TITLE_CODE_POINTS).join('');
+  return codePoints.length > MAX_TITLE_CODE_POINTS ? `${title}…` : title;
 }

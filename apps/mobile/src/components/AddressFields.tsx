@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { AddressForm } from '../hooks/useAddressForm';
+import { t } from '../i18n';
+import { getErrorMessage } from '../i18n/errorText';
+import { LAYOUT } from '../theme/theme';
+import { Section } from './Section';
+import { FieldError, TextBox } from './TextField';
+
+export function AddressFields({ form }: { form: AddressForm }) {
+  const errorMessage = form.errorCode && getErrorMessage(form.errorCode);
+  const isPortInvalid = form.errorCode === 'port_invalid';
+  return (
+    <View style={LAYOUT.tightStack}>
+      <View style={LAYOUT.columns}>
+        <View style={styles.address}>
+          <Section title={t('pairing.address')}>
+            <TextBox
+              label={t('pairing.address')}
+              placeholder={t('pairing.addressPlaceholder')}
+              value={form.address}
+              errorMessage={isPortInvalid ? undefined : errorMessage}
+              onChangeText={(address) => form.editFields({ address })}
+              onBlur={form.address ? form.commitFields : undefined}
+              inputMode="url"
+              autoCapitalize="none"
+              autoCorrect={false}
+              autoComplete="off"
+              enterKeyHint="done"
+            />
+          </Section>
+        </View>
+        <View style={styles.port}>
+          <Section title={t('pairing.port')}>
+            <TextBox
+              label={t('pairing.port')}
+              value={form.port}
+              errorMessage={isPortInvalid ? errorMessage : undefined}
+              onChangeText={(port) => form.editFields({ port })}
+              onBlur={form.address ? form.commitFields : undefined}
+              inputMode="numeric"
+              enterKeyHint="done"
+            />
+          </Section>
+        </View>
+      </View>
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  address: { flex: 7 },
+  port: { flex: 3 },
+});

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+
+import { type ColorName, LAYOUT, MAX_FIXED_FONT_SCALE, RADII, useColors } from '../theme/theme';
+import { Caption, Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export function TileRow(props: ViewProps) {
+  return <View style={[LAYOUT.columns, styles.row]} {...props} />;
+}
+
+/** Tiles share a row equally. With large text each takes the width of its content, and they wrap. */
+function useTileWidthStyle() {
+  const { fontScale } = useWindowDimensions();
+  return fontScale > MAX_FIXED_FONT_SCALE ? styles.contentWidth : LAYOUT.fill;
+}
+
+export function Tile({ style, ...props }: TouchableProps) {
+  const colors = useColors();
+  const backgroundColor = props.disabled ? colors.surfaceMuted : colors.surface;
+  return (
+    <Touchable
+      style={[
+        LAYOUT.center,
+        useTileWidthStyle(),
+        styles.tile,
+        { backgroundColor, borderColor: colors.divider },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function StatTile({ value, label }: { value: string; label: string }) {
+  return (
+    <View
+      accessible
+      style={[useTileWidthStyle(), styles.stat, { backgroundColor: useColors().surfaceMuted }]}
+    >
+      <Text variant="heading">{value}</Text>
+      <Caption>{label}</Caption>
+    </View>
+  );
+}
+
+interface OptionTilesProps<Value> {
+  options: {
+    value: Value;
+    label: string;
+    caption?: string;
+    isDisabled?: boolean;
+    renderGlyph?(color: ColorName): ReactNode;
+  }[];
+  selectedValue: Value | undefined;
+  onSelect(value: Value): void;
+}
+
+export function OptionTiles<Value extends string | number>({
+  options,
+  selectedValue,
+  onSelect,
+}: OptionTilesProps<Value>) {
+  const colors = useColors();
+  return (
+    <TileRow role="radiogroup">
+      {options.map(({ value, label, caption, isDisabled, renderGlyph }) => {
+        const isSelected = value === selectedValue;
+        const color = isSelected ? 'primary' : 'text';
+        return (
+          <Tile
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={() => onSelect(value)}
+            style={
+              isSelected && { backgroundColor: colors.primarySoft, borderColor: colors.primary }
+            }
+          >
+            {renderGlyph?.(color)}
+            <Text variant="captionStrong" color={isDisabled ? 'textMuted' : color} align="center">
+              {label}
+            </Text>
+            {caption && (
+              <Text variant="smallRegular" color="textMuted" align="center">
+                {caption}
+              </Text>
+            )}
+          </Tile>
+        );
+      })}
+    </TileRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap' },
+  contentWidth: { flexGrow: 1, maxWidth: '100%' },
+  tile: {
+    gap: 1,
+    paddingHorizontal: 3,
+    paddingVertical: 9,
+    borderWidth: 1,
+    borderRadius: RADII.input,
+  },
+  stat: { padding: 10, borderRadius: RADII.tile },
+});

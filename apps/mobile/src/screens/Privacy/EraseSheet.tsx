@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { RemainingDataBanner } from '../../components/RemainingDataBanner';
+import { ConfirmSheet } from '../../components/Sheet';
+import { useApp } from '../../hooks/useApp';
+import { t } from '../../i18n';
+import { eraseEverything } from '../../services/unpairing';
+import type { Host } from '../../stores/records';
+
+export function EraseSheet({ onClose }: { onClose(): void }) {
+  const app = useApp();
+  const navigation = useNavigation();
+  const [unreachableHosts, setUnreachableHosts] = useState<Host[]>([]);
+  const isForced = unreachableHosts.length > 0;
+
+  async function confirmErasure() {
+    const remainingHosts = await eraseEverything(app, { isForced });
+    if (remainingHosts.length > 0) return setUnreachableHosts(remainingHosts);
+    onClose();
+    navigation.reset({ index: 0, routes: [{ name: 'PairHost' }] });
+  }
+
+  return (
+    <ConfirmSheet
+      title={t('privacy.erase.title')}
+      message={t('privacy.erase.message')}
+      confirmLabel={t(isForced ? 'privacy.erase.confirmAnyway' : 'privacy.erase.confirm')}
+      onConfirm={confirmErasure}
+      onClose={onClose}
+    >
+      {unreachableHosts.map((host) => (
+        <RemainingDataBanner key={host.id} host={host} />
+      ))}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TextButton } from '../../components/Button';
+import { ConfirmSheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useApp } from '../../hooks/useApp';
+import { useConnection } from '../../hooks/useStores';
+import { t } from '../../i18n';
+import { stopJobs } from '../../services/stopping';
+import type { Job } from '../../stores/records';
+import { LAYOUT, SIZES } from '../../theme/theme';
+import { joinCaption } from '../../utils/format';
+import type { buildQueue } from './queueItems';
+import { useEstimatedWait } from './useEstimatedWait';
+
+export function QueueSummary({
+  hostId,
+  queue,
+}: {
+  hostId: string;
+  queue: ReturnType<typeof buildQueue>;
+}) {
+  const app = useApp();
+  const wait = useEstimatedWait(hostId, queue.totalWaitSec);
+  const otherJobCount = useConnection(hostId, (connection) => connection.otherDeviceJobCount ?? 0);
+  const [jobsToStop, setJobsToStop] = useState<Job[]>();
+  const closeSheet = () => setJobsToStop(undefined);
+
+  return (
+    <View style={[LAYOUT.row, LAYOUT.gutter, styles.summary]}>
+      <Text color="textMuted" style={LAYOUT.fill}>
+        {joinCaption(
+          t('queue.jobCount', { count: queue.unfinishedCount }),
+          wait && t('queue.doneIn', { duration: wait }),
+          otherJobCount > 0 && t('queue.otherJobs', { count: otherJobCount }),
+        )}
+      </Text>
+      {queue.acceptedJobs.length > 0 && (
+        <TextButton
+          color="danger"
+          label={t('queue.stopAll')}
+          onPress={() => setJobsToStop(queue.acceptedJobs)}
+        />
+      )}
+      {jobsToStop && (
+        <ConfirmSheet
+          title={t('queue.stopAllTitle', { count: jobsToStop.length })}
+          message={t('queue.stopAllMessage')}
+          confirmLabel={t('queue.stopAllConfirm', { count: jobsToStop.length })}
+          onConfirm={() => stopJobs(app, hostId, jobsToStop).then(closeSheet)}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { minHeight: SIZES.touchTarget, marginTop: -8 },
+});
