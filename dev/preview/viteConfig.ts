@@ -6,6 +6,12 @@ import type { InlineConfig } from 'vite';
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const APP_FILES = /\/apps\/mobile\/src\/.*\.tsx?$/;
 const LIBRARY_FILES = /\/react-native-(reanimated|worklets|gesture-handler|zoom-toolkit)\/.*\.js$/;
+const CONSTANTS = {
+  global: 'globalThis',
+  __DEV__: 'true',
+  // Under Vitest it would be "test", which turns off the libraries' gestures and animations.
+  'process.env.NODE_ENV': '"development"',
+};
 
 /** Without this transform, Reanimated cannot see a worklet's dependencies and animations freeze. */
 function createWorkletsPlugin(id: RegExp) {
@@ -31,7 +37,7 @@ export const viteConfig: InlineConfig = {
   appType: 'mpa',
   logLevel: 'warn',
   clearScreen: false,
-  define: { global: 'globalThis', __DEV__: 'true' },
+  define: CONSTANTS,
   oxc: { jsx: { runtime: 'automatic' } },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   plugins: [createWorkletsPlugin(APP_FILES)],
@@ -40,6 +46,7 @@ export const viteConfig: InlineConfig = {
     include: ['react/jsx-dev-runtime'],
     rolldownOptions: {
       resolve: { extensions: EXTENSIONS },
+      transform: { define: CONSTANTS },
       plugins: [createWorkletsPlugin(LIBRARY_FILES)],
     },
   },
