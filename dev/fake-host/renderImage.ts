@@ -60,7 +60,7 @@ function createColourMap(hexColours: string[], seed: number): number[] {
   const stops = hexColours
     .map((colour) => Buffer.from(colour.slice(1), 'hex'))
     .sort((first, second) => sumChannels(first) - sumChannels(second));
-  const gamma = 1.3 + (seed % 7) / 10;
+  const gamma = 0.9 + (seed % 7) / 10;
 
   return Array.from({ length: 256 }, (_, luminance) => {
     const position = (luminance / 255) ** gamma * (stops.length - 1);

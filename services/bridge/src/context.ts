@@ -22,7 +22,9 @@ export interface BridgeOptions {
 /** The dependencies that the routes and the worker share. */
 export type BridgeContext = ReturnType<typeof createContext>;
 
-export function createContext({ onEvent: emitEvent = () => {}, ...options }: BridgeOptions) {
+export function createContext({ onEvent, ...options }: BridgeOptions) {
+  // Deferred, so that an error in the listener cannot make a committed change look like a failure.
+  const emitEvent: BridgeEventListener = (event) => queueMicrotask(() => onEvent?.(event));
   return {
     ...options,
     emitEvent,

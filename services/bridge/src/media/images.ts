@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 
-import type { ImageFormat, ImageSize } from '@nearbrush/protocol';
+import type { ImageSize } from '@nearbrush/protocol';
 import sharp from 'sharp';
 
 import { RequestError } from '../errors';
@@ -13,7 +13,6 @@ const ENCODER_OPTIONS = {
   // Optimized Huffman tables would need the coefficients of the whole image in memory.
   jpeg: { quality: 92, optimiseCoding: false },
   png: { adaptiveFiltering: true },
-  webp: { quality: 92, effort: 0 },
 };
 
 // The cache would keep deleted files open and their pixels in memory.
@@ -21,7 +20,7 @@ sharp.cache(false);
 
 /** The upright size of an image, and the format in which the bridge stores it. */
 export interface ImageInfo extends ImageSize {
-  format: ImageFormat;
+  format: keyof typeof ENCODER_OPTIONS;
 }
 
 /** Reads the header only. */
@@ -31,15 +30,17 @@ export async function inspectImage(filePath: string): Promise<ImageInfo> {
   if (!SIGNATURE_PATTERN.test(signature.toString('latin1'))) {
     throw new RequestError('unsupported_image', 'Expected a JPEG, PNG or WebP image');
   }
-  const { format, autoOrient } = await sharp(filePath, { limitInputPixels: false }).metadata();
-  return { ...autoOrient, format: format as ImageFormat };
+  const header = await sharp(filePath, { limitInputPixels: false }).metadata();
+  // WebP is converted, because its encoder needs a gigabyte for the largest images and can fail.
+  const format = header.format === 'png' || header.hasAlpha ? 'png' : 'jpeg';
+  return { ...header.autoOrient, format };
 }
 
 /** Writes the image upright, as 8-bit sRGB. sharp copies no metadata unless it is asked to. */
 export async function writeNormalizedImage(
   inputPath: string,
   outputPath: string,
-  format: ImageFormat,
+  format: ImageInfo['format'],
 ): Promise<void> {
   // Many camera files cause decoder warnings, on which sharp fails by default.
   await sharp(inputPath, { autoOrient: true, failOn: 'error' })
