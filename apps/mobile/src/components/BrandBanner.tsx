@@ -48,8 +48,8 @@ export function BrandBanner() {
 
 const styles = StyleSheet.create({
   banner: {
-    height: 104,
-    marginTop: SPACING.small,
+    height: 100,
+    marginTop: 4,
     padding: SPACING.card,
     justifyContent: 'flex-end',
     overflow: 'hidden',

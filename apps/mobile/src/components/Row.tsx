@@ -14,6 +14,7 @@ export interface RowProps {
   subtitleColor?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
+  isDense?: boolean;
 }
 
 export function Row({
@@ -24,9 +25,10 @@ export function Row({
   subtitleColor = 'textMuted',
   leading,
   trailing,
+  isDense,
 }: RowProps) {
   return (
-    <View style={[LAYOUT.row, styles.row]}>
+    <View style={[LAYOUT.row, isDense ? styles.denseRow : styles.row]}>
       {leading}
       <View style={LAYOUT.fill}>
         <Text variant="label" color={titleColor} numberOfLines={titleLineCount}>
@@ -63,5 +65,6 @@ export function LinkRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.button, paddingVertical: 11 },
+  denseRow: { minHeight: SIZES.touchTarget, paddingVertical: 6 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

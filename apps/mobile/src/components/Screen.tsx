@@ -79,13 +79,14 @@ export function ScreenFooter({ children }: PropsWithChildren) {
   return <View style={[LAYOUT.listContent, styles.footer]}>{children}</View>;
 }
 
+/** The whole bottom edge has the last color, which the tab bar continues. */
 function Backdrop() {
   const colors = useColors();
   const gradientId = useId();
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0.25" y2="0.9">
           <Stop offset="0" stopColor={colors.backgroundStart} />
           <Stop offset="0.5" stopColor={colors.background} />
           <Stop offset="1" stopColor={colors.backgroundEnd} />

@@ -17,8 +17,6 @@ interface ThumbnailProps extends PropsWithChildren {
   asset: Asset | undefined;
   /** The side of a square thumbnail. Without it, `style` sets the size. */
   size?: number;
-  /** `contain` shows the whole picture over a blurred copy of itself. */
-  resizeMode?: 'cover' | 'contain';
   /** Shown while there is no picture. */
   placeholderIcon?: IconName;
   style?: StyleProp<ViewStyle>;
@@ -27,7 +25,7 @@ interface ThumbnailProps extends PropsWithChildren {
 export function Thumbnail({
   asset,
   size,
-  resizeMode = 'cover',
+
   placeholderIcon = 'image-outline',
   style,
   children,
@@ -43,12 +41,7 @@ export function Thumbnail({
         style,
       ]}
     >
-      {uri && resizeMode === 'contain' && <FileImage uri={uri} blurRadius={24} />}
-      {uri ? (
-        <FileImage uri={uri} resizeMode={resizeMode} />
-      ) : (
-        <Icon name={placeholderIcon} color="textMuted" />
-      )}
+      {uri ? <FileImage uri={uri} /> : <Icon name={placeholderIcon} color="textMuted" />}
       {children}
     </View>
   );

@@ -23,7 +23,7 @@ export interface DraftFieldProps {
 const FIELDS_BY_KIND = {
   t2i: [PromptCard, ModePicker, AspectPicker, OptionsCard],
   edit: [ImageSlots, PromptCard, AutoMaskCard, ModePicker, OptionsCard],
-  i2v: [ImageSlots, PromptCard, ModePicker, ResolutionPicker, OptionsCard],
+  i2v: [PromptCard, ModePicker, ResolutionPicker, OptionsCard],
   upscale: [ImageSlots, UpscaleSummary],
 };
 

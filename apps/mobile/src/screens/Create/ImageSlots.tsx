@@ -14,6 +14,9 @@ import type { DraftSlot } from '../../navigation/routes';
 import { LAYOUT, RADII, SPACING, useColors } from '../../theme/theme';
 import type { DraftFieldProps } from './DraftForm';
 
+const SLOT_HEIGHT = 124;
+const COMPACT_SLOT_SIZE = 92;
+
 export function ImageSlots(props: DraftFieldProps) {
   return (
     <View style={LAYOUT.columns}>
@@ -23,9 +26,14 @@ export function ImageSlots(props: DraftFieldProps) {
   );
 }
 
-function ImageSlot({ draft, onChange, field }: DraftFieldProps & Pick<DraftSlot, 'field'>) {
+interface ImageSlotProps extends DraftFieldProps, Pick<DraftSlot, 'field'> {
+  /** A small square, for use inside a card. */
+  isCompact?: boolean;
+}
+
+export function ImageSlot({ draft, onChange, field, isCompact }: ImageSlotProps) {
   const navigation = useNavigation();
-  const colors = useColors();
+  const borderColor = useColors().border;
   const asset = useAsset(draft[field]);
   const openPicker = () => navigation.navigate('SourcePicker', { kind: draft.id, field });
 
@@ -34,32 +42,33 @@ function ImageSlot({ draft, onChange, field }: DraftFieldProps & Pick<DraftSlot,
       <Touchable
         onPress={openPicker}
         style={[
-          LAYOUT.fill,
           LAYOUT.center,
-          styles.slot,
-          styles.emptySlot,
-          { borderColor: colors.border },
+          styles.empty,
+          isCompact ? styles.compact : styles.wide,
+          { borderColor },
         ]}
       >
         <Icon name="image-plus-outline" size={24} color="primary" />
         <Text variant="captionStrong" align="center">
           {t(`create.slots.${field}.add`)}
         </Text>
-        <Caption align="center">{t(`create.slots.${field}.hint`)}</Caption>
+        {!isCompact && <Caption align="center">{t(`create.slots.${field}.hint`)}</Caption>}
       </Touchable>
     );
   }
 
-  const badge = <PictureBadge icon="pencil" label={t(`create.slots.${field}.change`)} />;
+  const isUpscale = draft.id === 'upscale';
+  const width = (SLOT_HEIGHT * asset.width) / asset.height;
+  const badge = <PictureBadge icon="pencil" label={t(`create.slots.${field}.label`)} />;
   return (
-    <View style={LAYOUT.fill}>
-      <Touchable onPress={openPicker}>
-        {draft.id === 'upscale' ? (
+    <View style={isUpscale ? LAYOUT.fill : !isCompact && [styles.filled, { width }]}>
+      <Touchable aria-label={t(`create.slots.${field}.change`)} onPress={openPicker}>
+        {isUpscale ? (
           <AssetPicture asset={asset} maxHeightFraction={0.36}>
             {badge}
           </AssetPicture>
         ) : (
-          <Thumbnail asset={asset} resizeMode="contain" style={styles.slot}>
+          <Thumbnail asset={asset} style={isCompact ? styles.compact : styles.picture}>
             {badge}
           </Thumbnail>
         )}
@@ -80,7 +89,10 @@ function ImageSlot({ draft, onChange, field }: DraftFieldProps & Pick<DraftSlot,
 }
 
 const styles = StyleSheet.create({
-  slot: { minHeight: 120, borderRadius: RADII.card },
-  emptySlot: { gap: 2, padding: SPACING.small, borderWidth: 1, borderStyle: 'dashed' },
+  empty: { gap: 2, padding: SPACING.small, borderWidth: 1, borderStyle: 'dashed' },
+  wide: { flex: 1, minHeight: SLOT_HEIGHT, borderRadius: RADII.card },
+  compact: { width: COMPACT_SLOT_SIZE, minHeight: COMPACT_SLOT_SIZE, borderRadius: RADII.tile },
+  filled: { flexShrink: 1, minWidth: 104, maxWidth: '60%' },
+  picture: { height: SLOT_HEIGHT, borderRadius: RADII.card },
   removeButton: { position: 'absolute', top: 4, right: 4 },
 });

@@ -5,16 +5,30 @@ import { IconButton } from '../../components/Button';
 import { useCardStyle } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
-import { SIZES, SPACING, TYPOGRAPHY, useColors } from '../../theme/theme';
+import { LAYOUT, SIZES, SPACING, TYPOGRAPHY, useColors } from '../../theme/theme';
 import type { DraftFieldProps } from './DraftForm';
+import { ImageSlot } from './ImageSlots';
+
+export function PromptCard(props: DraftFieldProps) {
+  return (
+    <View style={[useCardStyle(), styles.card]}>
+      {props.draft.id === 'i2v' && (
+        <View style={styles.source}>
+          <ImageSlot {...props} field="sourceAssetId" isCompact />
+        </View>
+      )}
+      <PromptInput {...props} />
+    </View>
+  );
+}
 
 /** The input has no `maxLength`, which would cut pasted text and count UTF-16 code units. */
-export function PromptCard({ draft, onChange }: DraftFieldProps) {
+function PromptInput({ draft, onChange }: DraftFieldProps) {
   const colors = useColors();
   const length = countCodePoints(draft.prompt);
   const maxLength = LIMITS.maxPromptCodePoints;
   return (
-    <View style={useCardStyle()}>
+    <View style={LAYOUT.fill}>
       <TextInput
         multiline
         aria-label={t('create.prompt')}
@@ -41,7 +55,7 @@ export function PromptCard({ draft, onChange }: DraftFieldProps) {
       {length > 0 && (
         <View style={styles.clearButton}>
           <IconButton
-            icon="close-circle-outline"
+            icon="close"
             color="textMuted"
             accessibilityLabel={t('create.clearPrompt')}
             onPress={() => onChange({ prompt: '', maskKeyword: undefined })}
@@ -53,7 +67,10 @@ export function PromptCard({ draft, onChange }: DraftFieldProps) {
 }
 
 const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  source: { padding: SPACING.card, paddingRight: 0 },
   input: {
+    flexGrow: 1,
     minHeight: 66,
     maxHeight: 190,
     lineHeight: 23,
@@ -63,7 +80,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.card,
     paddingRight: SIZES.touchTarget,
   },
-  tallInput: { minHeight: 106 },
+  tallInput: { minHeight: 96 },
   counter: { paddingHorizontal: SPACING.card, paddingBottom: 10 },
   clearButton: { position: 'absolute', top: 3, right: 2 },
 });

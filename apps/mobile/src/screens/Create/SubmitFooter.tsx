@@ -62,6 +62,9 @@ export function SubmitFooter({ host, draft }: SubmitFooterProps) {
           {t(`create.problems.${problem}`)}
         </Caption>
       )}
+      {!problem && draft.seed !== undefined && draft.id !== 'upscale' && (
+        <Caption align="center">{t('create.seed.fixed', { seed: draft.seed })}</Caption>
+      )}
       <Button
         icon="creation"
         label={connectionState === 'connecting' ? t('create.connecting') : getSubmitLabel(draft)}

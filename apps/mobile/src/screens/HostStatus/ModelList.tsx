@@ -18,6 +18,7 @@ export function ModelList({ host }: { host: Host }) {
           return (
             <Row
               key={key}
+              isDense
               title={role}
               subtitle={name === role ? undefined : name}
               trailing={

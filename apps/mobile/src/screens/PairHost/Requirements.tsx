@@ -18,6 +18,7 @@ export function Requirements() {
         {PLATFORMS.map(({ key, tone }) => (
           <Row
             key={key}
+            isDense
             title={t(`pairing.requirements.${key}.name`)}
             subtitle={t(`pairing.requirements.${key}.detail`)}
             trailing={<Badge tone={tone} label={t(`pairing.requirements.${key}.support`)} />}

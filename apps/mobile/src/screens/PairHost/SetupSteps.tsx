@@ -26,6 +26,7 @@ export function SetupSteps() {
               onPress={() => setExpandedStep(isExpanded ? undefined : step)}
             >
               <Row
+                isDense
                 leading={<Badge tone="primary" label={String(index + 1)} />}
                 title={t(`pairing.steps.${step}.title`)}
                 trailing={

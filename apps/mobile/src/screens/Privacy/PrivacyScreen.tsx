@@ -35,6 +35,7 @@ export function PrivacyScreen() {
             {LAYERS.map((layer) => (
               <Row
                 key={layer}
+                isDense
                 leading={<Icon name="check-circle" size={18} color="success" />}
                 title={t(`privacy.layers.${layer}`)}
               />
