@@ -12,7 +12,12 @@ import { WANGP_CONFIG_FILE_NAME } from '../engine/wangp/privateConfig';
 const MIN_WANGP_VERSION = 18.18;
 const PYTHON_TIMEOUT_MS = 30_000;
 
-const WANGP_DIRECTORY_NAMES = ['Wan2GP', 'WanGP', 'pinokio/api/wan.git/app'];
+const WANGP_DIRECTORY_NAMES = [
+  'Wan2GP',
+  'WanGP',
+  'pinokio/api/wan2gp.git/app',
+  'pinokio/api/wan.git/app',
+];
 const CONDA_DIRECTORY_NAMES = ['miniconda3', 'anaconda3', 'miniforge3', '.conda'];
 const PYTHON_SUBPATHS = ['Scripts/python.exe', 'python.exe', 'bin/python'];
 

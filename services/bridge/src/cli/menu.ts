@@ -14,7 +14,7 @@ import {
   stripControlCharacters,
 } from './terminal';
 
-const MENU = '\n[p] Pair a phone  [l] List phones  [r] Remove  [t] Transfer  [q] Quit\n';
+const MENU = '[p] Pair a phone  [l] List phones  [r] Remove  [t] Transfer  [q] Quit';
 
 /** Resolves when the user quits. */
 export async function runMenu(bridge: Bridge, showPairingCode: () => void): Promise<void> {
@@ -33,6 +33,7 @@ export async function runMenu(bridge: Bridge, showPairingCode: () => void): Prom
     const action = actionsByKey[name];
     if (!action) continue;
 
+    console.log();
     await deferEvents(async () => action(bridge)).catch((error) => {
       if (!(error instanceof CancelledError)) printEvent(`That failed: ${describeError(error)}`);
     });

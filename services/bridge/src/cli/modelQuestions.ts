@@ -52,11 +52,14 @@ async function askForImageModels(client: WangpClient, candidates: Candidate[]): 
       }),
     ));
 
+  const installedModels = family.filter((model) => model.isInstalled);
+  const initialModels = installedModels.length > 0 ? assignImageModels(installedModels) : undefined;
+  const options = family.map(createModelOption);
   const models: Models = {};
   for (const { key, label } of IMAGE_MODES) {
     const { modelType, name, steps } = isAccepted
       ? assignment[key]
-      : await askForOption(`Which model for ${label}?`, family.map(createModelOption));
+      : await askForOption(`Which model for ${label}?`, options, initialModels?.[key]);
     const loras = key === 'image-medium' ? await askForLoras(client, modelType) : undefined;
     models[key] = { modelType, name, steps, loras };
   }

@@ -56,13 +56,14 @@ export async function runBridge(
     console.log(
       `\n${formatPairingDisplay({ addresses, port: options.port, certificateSha256, pin })}`,
     );
-    console.log('\nThis code pairs one phone, within 10 minutes.');
+    console.log('This code pairs one phone, within 10 minutes.');
   }
 
   try {
     await startListening(bridge, options);
     updateSleepInhibitor();
     await printSummary(hardwareProbe, options.port);
+    if (engine.state === 'starting') printEvent('WanGP is starting');
     if (options.shouldPair || !bridge.listDevices().some((device) => device.isPaired)) {
       showPairingCode();
     }

@@ -78,9 +78,10 @@ async function askForPath(question: PathQuestion): Promise<string> {
     if (selectedPath) return selectedPath;
   }
 
-  const placeholder = 'Type or paste its path';
-  const validate = (value = '') => (value.trim() ? getProblem(resolvePath(value)) : placeholder);
-  return resolvePath(await getAnswer(text({ message, placeholder, validate })));
+  const validate = (value = '') =>
+    value.trim() ? getProblem(resolvePath(value)) : 'Enter a path.';
+  const answer = text({ message: `${message} Type or paste its path.`, validate });
+  return resolvePath(await getAnswer(answer));
 }
 
 async function readCatalog(launchOptions: LaunchOptions) {

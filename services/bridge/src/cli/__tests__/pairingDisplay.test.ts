@@ -18,7 +18,7 @@ function drawQrCode(display) {
   const rows = display
     .split('\n')
     .filter((line) => line.includes('\u001b['))
-    .map((line) => [...stripVTControlCharacters(line.trimStart())]);
+    .map((line) => [...stripVTControlCharacters(line)]);
   const cells = rows.flatMap((row) =>
     ['█▀', '█▄'].flatMap((whiteGlyphs) =>
       row.map((glyph) => (whiteGlyphs.includes(glyph) ? 255 : 0)),
@@ -29,7 +29,7 @@ function drawQrCode(display) {
 }
 
 it.each(['black', 'white'])('draws a QR code that scans on a %s terminal', async (background) => {
-  const { data, info } = await drawQrCode(formatPairingDisplay(PAIRING_CODE))
+  const { data, info } = await drawQrCode(formatPairingDisplay(PAIRING_CODE, 80))
     .extend({ top: 40, bottom: 40, left: 40, right: 40, background })
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -39,8 +39,13 @@ it.each(['black', 'white'])('draws a QR code that scans on a %s terminal', async
   expect(JSON.parse(text)).toEqual(PAIRING_CODE);
 });
 
-it('shows the details for manual entry', () => {
-  expect(formatPairingDisplay(PAIRING_CODE).replace(/\s+/g, ' ')).toContain(
+it.each([80, 120])('shows the details for manual entry in %i columns', (columnCount) => {
+  expect(
+    stripVTControlCharacters(formatPairingDisplay(PAIRING_CODE, columnCount)).replace(
+      /[\s█▀▄]+/g,
+      ' ',
+    ),
+  ).toContain(
     'Address 192.168.1.20 or studio-pc.local Port 47810 PIN 012345 Security code 0123 4567 89AB CDEF 0123',
   );
 });

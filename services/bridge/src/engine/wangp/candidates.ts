@@ -61,19 +61,20 @@ export async function listFastProfileIds(client: WangpClient, modelType: string)
 }
 
 /**
- * Returns a family's small, medium and full model: the smallest one with the fewest steps, the
- * largest one with the fewest steps, and the largest one with the most steps.
+ * Returns a family's smallest model, the next size up, and the largest. Among variants of one size,
+ * the first two take the fewest steps and the last takes the most.
  */
 export function assignImageModels(family: Candidate[]) {
   const getSize = ({ name }: Candidate) => parseParameterCount(name) ?? 0;
-  const findFirst = (compare: (a: Candidate, b: Candidate) => number) =>
-    family.toSorted((a, b) => compare(a, b) || compareInstalledFirst(a, b))[0]!;
+  const sortModels = (direction: 1 | -1) =>
+    family.toSorted(
+      (a, b) =>
+        direction * (getSize(a) - getSize(b) || a.steps - b.steps) || compareInstalledFirst(a, b),
+    );
 
-  return {
-    'image-small': findFirst((a, b) => a.steps - b.steps || getSize(a) - getSize(b)),
-    'image-medium': findFirst((a, b) => a.steps - b.steps || getSize(b) - getSize(a)),
-    'image-full': findFirst((a, b) => getSize(b) - getSize(a) || b.steps - a.steps),
-  };
+  const small = sortModels(1)[0]!;
+  const medium = sortModels(1).find((model) => getSize(model) > getSize(small)) ?? small;
+  return { 'image-small': small, 'image-medium': medium, 'image-full': sortModels(-1)[0]! };
 }
 
 function compareInstalledFirst(a: Candidate, b: Candidate): number {

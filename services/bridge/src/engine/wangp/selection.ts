@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 const modelChoiceSchema = z.strictObject({
-  modelType: z.string().min(1),
-  name: z.string().optional(),
+  modelType: z.string().trim().min(1),
+  name: z.string().trim().min(1).optional(),
   sizeGb: z.number().positive().optional(),
 });
 
