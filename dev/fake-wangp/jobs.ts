@@ -31,9 +31,10 @@ function findJob(jobId: unknown): Job {
   return jobs.find((job) => job.job_id === jobId) ?? fail(`Unknown WanGP job_id: ${jobId}`);
 }
 
+/** Waits a tenth of `wait_s`, since steps are much shorter than real ones. */
 export async function getJob({ job_id: jobId, wait_s: waitSec = 0 }: Arguments) {
   const job = findJob(jobId);
-  const deadlineMs = performance.now() + Number(waitSec) * 1000;
+  const deadlineMs = performance.now() + Number(waitSec) * 100;
   while (!job.done && performance.now() < deadlineMs) await sleep(STEP_INTERVAL_MS);
   return job;
 }

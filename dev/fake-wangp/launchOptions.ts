@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { z } from 'zod';
+import { fail } from './toolCall';
 
 export const { values: flags } = parseArgs({
   options: {
@@ -16,13 +16,12 @@ export const { values: flags } = parseArgs({
   },
 });
 
-// `--config` replaces the owner's file without merging, so a partial copy lacks `attention_mode`.
-const configSchema = z.object({
-  attention_mode: z.string(),
-  save_path: z.string(),
-  metadata_type: z.string(),
-  notification_on_generation: z.boolean(),
-});
+export const config: {
+  attention_mode?: string;
+  save_path: string;
+  metadata_type: string;
+  notification_on_generation: boolean;
+} = JSON.parse(readFileSync(path.join(flags.config, 'wgp_config.json'), 'utf8'));
 
-const configText = readFileSync(path.join(flags.config, 'wgp_config.json'), 'utf8');
-export const config = configSchema.parse(JSON.parse(configText));
+// `--config` replaces the owner's file without merging, so a partial copy is not enough.
+if (!config.attention_mode) fail('wgp_config.json lacks attention_mode');

@@ -1,14 +1,22 @@
 import { appendFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
-
-import { Server } from '@modelcontextprotocol/sdk/server/index.js';
-import { StreamableHTTPServerTransport } from '@modelcontextprotocol/sdk/server/streamableHttp.js';
-import { CallToolRequestSchema, type CallToolResult } from '@modelcontextprotocol/sdk/types.js';
+import { json } from 'node:stream/consumers';
 
 import { queryModel, searchModels, UPSCALERS, validateSettings } from './catalog';
 import { cancelJob, getJob, startGeneration, startMask, startUpscale } from './jobs';
 import { flags } from './launchOptions';
 import { type Arguments, fail } from './toolCall';
+
+interface JsonRpcRequest {
+  id?: number;
+  method: string;
+  params: { protocolVersion?: string; name: string; arguments?: Arguments };
+}
+
+const SERVER_DESCRIPTION = {
+  serverInfo: { name: 'Fake WanGP', version: '1' },
+  capabilities: { tools: {} },
+};
 
 function runTool(name: string, parameters: Arguments): object {
   const { action, media } = parameters;
@@ -38,7 +46,7 @@ function runTool(name: string, parameters: Arguments): object {
 }
 
 /** A failure is text with `isError`, and has no code. */
-async function callTool(name: string, parameters: Arguments = {}): Promise<CallToolResult> {
+async function callTool(name: string, parameters: Arguments = {}) {
   try {
     return { content: [], structuredContent: { ...(await runTool(name, parameters)) } };
   } catch (error) {
@@ -49,13 +57,16 @@ async function callTool(name: string, parameters: Arguments = {}): Promise<CallT
 if (flags['mcp-host'] !== '127.0.0.1') fail('Expected --mcp-host 127.0.0.1');
 writeFileSync('pid', String(process.pid));
 
+// Stateless streamable HTTP: each request gets one JSON response, and a notification gets none.
 createServer(async (request, response) => {
-  const server = new Server({ name: 'Fake WanGP', version: '1' }, { capabilities: { tools: {} } });
-  server.setRequestHandler(CallToolRequestSchema, ({ params }) =>
-    callTool(params.name, params.arguments),
-  );
-  const transport = new StreamableHTTPServerTransport({ enableJsonResponse: true });
-  response.on('close', () => void server.close());
-  await server.connect(transport);
-  await transport.handleRequest(request, response);
+  if (request.method !== 'POST' || request.url !== '/mcp') return response.writeHead(405).end();
+  const { id, method, params } = (await json(request).catch(() => ({}))) as JsonRpcRequest;
+  if (id === undefined) return response.writeHead(202).end();
+
+  const result =
+    method === 'initialize'
+      ? { ...SERVER_DESCRIPTION, protocolVersion: params.protocolVersion }
+      : await callTool(params.name, params.arguments);
+  response.setHeader('Content-Type', 'application/json');
+  response.end(JSON.stringify({ jsonrpc: '2.0', id, result }));
 }).listen(Number(flags['mcp-port']), flags['mcp-host']);

@@ -1,13 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createNodeTransport } from '../../dev/fake-device/nodeTransport';
 import { scripts } from '../../package.json';
 import { findFreePort } from '../../services/bridge/src/engine/wangp/process';
 import { killProcessTree } from '../../services/bridge/src/system/processes';
-import { createFakeWangp, isProcessRunning, SELECTION, waitUntil } from './fakeWangp';
+import { waitUntil } from './bridgeClient';
+import { createFakeWangp, isProcessRunning, SELECTION } from './fakeWangp';
 
 const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../..');
 const INHIBITOR_SCRIPT = 'lock="${0%/*}/inhibitor"; : > "$lock"; cat; rm -f "$lock"';

@@ -9,8 +9,8 @@ import { createAppContext } from '../../apps/mobile/src/services/context';
 import { createHostClient } from '../../apps/mobile/src/services/hostClient';
 import { pairHost } from '../../apps/mobile/src/services/pairing';
 import { createFakeDevice } from '../../dev/fake-device/fakeDevice';
+import { createJobRequest, waitUntil } from './bridgeClient';
 import type { BridgeProcess } from './bridgeProcess';
-import { createWangpJobSettings, waitUntil } from './fakeWangp';
 
 /** Pairs the app's host client with the PIN that `bridge` shows, and uploads a 100×75 source. */
 export async function pairWithBridgeProcess(bridge: BridgeProcess, deviceName = 'Phone') {
@@ -23,17 +23,15 @@ export async function pairWithBridgeProcess(bridge: BridgeProcess, deviceName = 
   await sharp({ create: { width: 100, height: 75, channels: 3, background: 'red' } }).toFile(
     filePath,
   );
-  const { remotePath: sourcePath } = await hostClient.uploadMedia(randomUUID(), filePath);
+  const source = await hostClient.uploadMedia(randomUUID(), filePath);
 
-  async function enqueueJob(kind, settingOverrides = {}, requestOverrides = {}) {
-    const { remoteId } = await hostClient.enqueueJob({
-      id: randomUUID(),
+  async function enqueueJob(kind, options = {}) {
+    const request = createJobRequest({
       kind,
-      settings: createWangpJobSettings(kind, settingOverrides),
-      sourcePath: kind === 't2i' ? undefined : sourcePath,
-      ...requestOverrides,
+      source: kind === 't2i' ? undefined : source,
+      ...options,
     });
-    return remoteId;
+    return (await hostClient.enqueueJob(request)).remoteId;
   }
 
   function waitForFinalJob(remoteId: string) {
@@ -45,7 +43,7 @@ export async function pairWithBridgeProcess(bridge: BridgeProcess, deviceName = 
 
   return {
     hostClient,
-    sourcePath,
+    source,
     token: await context.tokenStore.getToken(hostId),
     enqueueJob,
     waitForFinalJob,

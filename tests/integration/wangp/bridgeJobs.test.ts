@@ -3,12 +3,15 @@ import { statSync } from 'node:fs';
 import { formatSecurityCode, MODES } from '@nearbrush/protocol';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 
+import { waitUntil } from '../../support/bridgeClient';
+import { findFilesContaining } from '../../support/bridgeHost';
 import { startBridgeProcess } from '../../support/bridgeProcess';
 import { pairWithBridgeProcess } from '../../support/bridgeProcessClient';
-import { waitUntil } from '../../support/fakeWangp';
 
 const MARKER = 'zq7marker';
 const PROMPT = { prompt: `${MARKER} at dusk` };
+const SPEED = { ...PROMPT, mode: 'speed', modelKey: 'image-medium' };
+const VIDEO = { ...PROMPT, durationSec: 3 };
 const MASK = { ...PROMPT, autoMask: true, maskKeyword: `${MARKER} coat` };
 
 let bridge;
@@ -27,7 +30,7 @@ afterAll(async () => {
 });
 
 function expectMarkerOnlyInDatabase() {
-  const filePaths = bridge.fakeWangp.findFilesContaining(MARKER);
+  const filePaths = findFilesContaining(bridge.fakeWangp.rootDirectory, MARKER);
   const ownerPaths = new Set(filePaths.map((filePath) => filePath.replace(/-wal$/, '')));
   expect([...ownerPaths]).toEqual(['data/bridge.sqlite']);
   expect(bridge.getOutput()).not.toContain(MARKER);
@@ -61,15 +64,15 @@ describe('pairing', () => {
 
 describe('a job whose prompt may exist only in the database', () => {
   it.each([
-    ['text to image', 't2i', PROMPT, { type: 'image', width: 1024, height: 1024 }],
+    ['text to image', 't2i', SPEED, { type: 'image', width: 1024, height: 1024 }],
     ['an edit', 'edit', PROMPT, { type: 'image', width: 1184, height: 880 }],
     ['a masked edit', 'edit', MASK, { type: 'image', width: 1184, height: 880 }],
-    ['a video', 'i2v', PROMPT, { type: 'video', width: 384, height: 288, durationSec: 3.4 }],
+    ['a video', 'i2v', VIDEO, { type: 'video', width: 384, height: 288, durationSec: 3.4 }],
     ['an upscale', 'upscale', {}, { type: 'image', width: 200, height: 150 }],
   ])('completes %s', async (_, kind, settings, expectedResult) => {
-    const referencePath = kind === 'edit' ? phone.sourcePath : undefined;
+    const reference = kind === 'edit' ? phone.source : undefined;
 
-    const job = await phone.runJob(kind, settings, { referencePath });
+    const job = await phone.runJob(kind, { ...settings, reference });
 
     expect(job).toMatchObject({ state: 'done', result: expectedResult });
     expect((await phone.downloadBytes(job.result.remotePath)).includes(MARKER)).toBe(false);

@@ -4,9 +4,10 @@ import path from 'node:path';
 
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
+import { waitUntil } from '../../support/bridgeClient';
 import { prepareBridgeProcess } from '../../support/bridgeProcess';
 import { pairWithBridgeProcess } from '../../support/bridgeProcessClient';
-import { isProcessRunning, waitUntil } from '../../support/fakeWangp';
+import { isProcessRunning } from '../../support/fakeWangp';
 import { startServer } from '../../support/loopbackServers';
 
 let bridge;

@@ -1,7 +1,8 @@
 import path from 'node:path';
 
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 
+import { askForModels } from '../../../services/bridge/src/cli/modelQuestions';
 import {
   assignImageModels,
   listCandidates,
@@ -9,6 +10,15 @@ import {
 } from '../../../services/bridge/src/engine/wangp/candidates';
 import { launchWangp } from '../../../services/bridge/src/engine/wangp/process';
 import { createFakeWangp } from '../../support/fakeWangp';
+
+// The owner presses Enter at every question.
+vi.mock('@clack/prompts', () => ({
+  confirm: async ({ initialValue }) => initialValue,
+  select: async ({ options, initialValue }) => initialValue ?? options[0].value,
+  multiselect: async () => [],
+  isCancel: () => false,
+  log: { message: vi.fn(), info: vi.fn() },
+}));
 
 const fakeWangp = createFakeWangp();
 const listNames = (candidates) => candidates.map(({ name }) => name);
@@ -60,4 +70,16 @@ it('assigns the models of a family to the image modes by size and steps', () => 
     'image-medium': { name: 'Gouache 8B' },
     'image-full': { name: 'Gouache Studio 8B' },
   });
+});
+
+it('preselects installed models only, even when downloads are allowed', async () => {
+  const { models, upscaler } = await askForModels(wangp.client, candidates, true);
+
+  expect(listNames(Object.values(models))).toEqual([
+    'Gouache 3B',
+    'Gouache 8B',
+    'Gouache 8B',
+    'Flipbook Quick 12B',
+  ]);
+  expect(upscaler).toBeUndefined();
 });

@@ -4,7 +4,8 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { createWangpEngine } from '../../../services/bridge/src/engine/wangp/wangpEngine';
-import { createFakeWangp, createWangpJobSettings, SELECTION } from '../../support/fakeWangp';
+import { createJobRequest } from '../../support/bridgeClient';
+import { createFakeWangp, SELECTION } from '../../support/fakeWangp';
 
 export function createEngineFixture(optionOverrides = {}, fakeWangp = createFakeWangp()) {
   const { rootDirectory, wangpDirectory, python } = fakeWangp;
@@ -28,9 +29,7 @@ export function createEngineFixture(optionOverrides = {}, fakeWangp = createFake
     await sharp({ create }).toFile(sourceFilePath);
 
     const job = {
-      id,
-      kind,
-      settings: createWangpJobSettings(kind, settingOverrides),
+      ...createJobRequest({ id, kind, ...settingOverrides }),
       sourceFilePath: kind === 't2i' ? undefined : sourceFilePath,
       outputFilePath: path.join(rootDirectory, `${id}-output`),
     };

@@ -4,7 +4,8 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { afterAll, afterEach, expect, it } from 'vitest';
 
-import { waitUntil } from '../../support/fakeWangp';
+import { waitUntil } from '../../support/bridgeClient';
+import { findFilesContaining } from '../../support/bridgeHost';
 import { createEngineFixture } from './engineFixture';
 
 const { engine, engineDirectory, fakeWangp, startJob, runJob, close } = createEngineFixture();
@@ -79,7 +80,7 @@ it.each(['t2i', 'i2v'])(
   async (kind) => {
     await runJob(kind, { prompt: 'zq7marker' });
 
-    expect(fakeWangp.findFilesContaining('zq7marker')).toEqual([]);
+    expect(findFilesContaining(fakeWangp.rootDirectory, 'zq7marker')).toEqual([]);
   },
 );
 

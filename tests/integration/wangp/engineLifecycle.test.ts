@@ -5,7 +5,8 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
-import { createFakeWangp, isProcessRunning, SELECTION, waitUntil } from '../../support/fakeWangp';
+import { waitUntil } from '../../support/bridgeClient';
+import { createFakeWangp, isProcessRunning, SELECTION } from '../../support/fakeWangp';
 import { createEngineFixture } from './engineFixture';
 
 function startEngine(optionOverrides?, fakeWangp?) {
