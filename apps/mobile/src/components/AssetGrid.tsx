@@ -106,7 +106,7 @@ function SelectionMark({ isSelected }: { isSelected: boolean }) {
         styles.mark,
         {
           borderColor: colors.onScrim,
-          backgroundColor: isSelected ? colors.primary : colors.scrim,
+          backgroundColor: isSelected ? colors.primary : colors.scrimSoft,
         },
       ]}
     >

@@ -29,19 +29,21 @@ export function Badge({
 }
 
 /** A label in the lower left corner of a picture. */
-export function PictureBadge({ label, icon }: { label: string; icon?: IconName }) {
+export function PictureBadge({ label, icon }: { label?: string; icon?: IconName }) {
   return (
     <View style={[styles.pictureBadge, { backgroundColor: useColors().scrim }]}>
       {icon && <Icon name={icon} size={13} color="onScrim" />}
-      <Text
-        variant="small"
-        color="onScrim"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-        style={styles.pictureLabel}
-      >
-        {label}
-      </Text>
+      {label && (
+        <Text
+          variant="small"
+          color="onScrim"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          style={styles.pictureLabel}
+        >
+          {label}
+        </Text>
+      )}
     </View>
   );
 }

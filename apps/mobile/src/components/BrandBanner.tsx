@@ -12,6 +12,7 @@ export function BrandBanner() {
   return (
     <View style={styles.banner}>
       <Svg
+        aria-hidden
         width="100%"
         height="100%"
         viewBox="0 0 350 104"

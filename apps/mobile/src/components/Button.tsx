@@ -46,7 +46,9 @@ export function Button({
   isBusy,
 }: ButtonProps) {
   const { foreground, background } = isDisabled ? TONES.neutral : BUTTON_COLORS[variant];
-  const backgroundColor = useColors()[background];
+  const colors = useColors();
+  const backgroundColor = colors[background];
+  const borderColor = isDisabled ? colors.border : backgroundColor;
   return (
     <Touchable
       aria-label={label}
@@ -57,7 +59,7 @@ export function Button({
         LAYOUT.tightRow,
         LAYOUT.center,
         isCompact ? styles.pill : styles.button,
-        { backgroundColor },
+        { backgroundColor, borderColor, borderWidth: StyleSheet.hairlineWidth },
       ]}
     >
       {isBusy ? (

@@ -24,7 +24,7 @@ export function DeleteAssetsSheet({ assetIds, onDelete, onClose }: DeleteAssetsS
   return (
     <ConfirmSheet
       title={t('common.deleteSheet.title', { count: assetIds.length })}
-      message={t('common.deleteSheet.message')}
+      message={t('common.deleteSheet.message', { count: assetIds.length })}
       confirmLabel={t('common.delete')}
       onConfirm={confirmDeletion}
       onClose={onClose}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useId } from 'react';
+import { type PropsWithChildren, type ReactNode, type Ref, useId } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,9 +11,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { t } from '../i18n';
-import { LAYOUT, MAX_FIXED_FONT_SCALE, SIZES, SPACING, useColors } from '../theme/theme';
+import { LAYOUT, SIZES, SPACING, useColors } from '../theme/theme';
 import { IconButton } from './Button';
-import { Text } from './Text';
+import { FixedArea, Text } from './Text';
 
 interface ScreenProps extends PropsWithChildren {
   /** A screen without a title has no header. */
@@ -37,7 +37,7 @@ export function Screen({ title, isTab, headerRight, children }: ScreenProps) {
       <Backdrop />
       <View style={[LAYOUT.fill, { paddingTop: insets.top, paddingBottom }]}>
         {title !== undefined && (
-          <View style={[LAYOUT.tightRow, styles.header, isTab && LAYOUT.gutter]}>
+          <FixedArea style={[LAYOUT.tightRow, styles.header, isTab && LAYOUT.gutter]}>
             {!isTab && (
               <IconButton
                 icon="chevron-left"
@@ -49,13 +49,13 @@ export function Screen({ title, isTab, headerRight, children }: ScreenProps) {
               role="heading"
               variant={isTab ? 'title' : 'heading'}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              adjustsFontSizeToFit
               style={LAYOUT.fill}
             >
               {title}
             </Text>
             {headerRight}
-          </View>
+          </FixedArea>
         )}
         {children}
       </View>
@@ -63,10 +63,11 @@ export function Screen({ title, isTab, headerRight, children }: ScreenProps) {
   );
 }
 
-export function ScreenContent(props: ScrollViewProps) {
+export function ScreenContent(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       style={LAYOUT.fill}
       contentContainerStyle={[LAYOUT.listContent, LAYOUT.stack, styles.content]}
       {...props}
@@ -76,7 +77,7 @@ export function ScreenContent(props: ScrollViewProps) {
 
 /** Holds the main buttons below the content, and above the keyboard. */
 export function ScreenFooter({ children }: PropsWithChildren) {
-  return <View style={[LAYOUT.listContent, styles.footer]}>{children}</View>;
+  return <FixedArea style={[LAYOUT.listContent, styles.footer]}>{children}</FixedArea>;
 }
 
 /** The whole bottom edge has the last color, which the tab bar continues. */
@@ -84,7 +85,7 @@ function Backdrop() {
   const colors = useColors();
   const gradientId = useId();
   return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0.25" y2="0.9">
           <Stop offset="0" stopColor={colors.backgroundStart} />

@@ -33,9 +33,11 @@ export function SegmentedControl<Value extends string>({
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
-            style={[styles.segment, !icon && LAYOUT.fill]}
+            style={styles.segment}
           >
-            <View style={[LAYOUT.center, styles.segmentContent, isSelected && selectedStyle]}>
+            <View
+              style={[styles.segmentContent, !icon && LAYOUT.center, isSelected && selectedStyle]}
+            >
               {icon && <Icon name={icon} size={20} color={color} />}
               <Text
                 variant={icon ? 'small' : 'captionStrong'}
@@ -43,7 +45,8 @@ export function SegmentedControl<Value extends string>({
                 align="center"
                 maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
               >
-                {label}
+                {/* The zero-width space lets a label wrap after its arrow. */}
+                {label.replace('→', '→\u200b')}
               </Text>
             </View>
           </Touchable>
@@ -55,8 +58,9 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   segments: { flexDirection: 'row', borderRadius: RADII.input, paddingHorizontal: 3 },
-  segment: { flexGrow: 1, flexShrink: 1, paddingVertical: 3 },
+  segment: { flex: 1, paddingVertical: 3 },
   segmentContent: {
+    alignItems: 'center',
     flexGrow: 1,
     gap: 2,
     paddingVertical: 7,

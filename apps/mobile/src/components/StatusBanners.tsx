@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
 
 import { useApp } from '../hooks/useApp';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useIsViewportShort } from '../hooks/useIsViewportShort';
 import { useConnection, useConnectionState, useLastSeen, useSession } from '../hooks/useStores';
 import { t } from '../i18n';
 import type { Host } from '../stores/records';
 import { LAYOUT } from '../theme/theme';
 import { Banner } from './Banner';
 import type { Action } from './Button';
+import { FixedArea } from './Text';
 
 interface StatusBannersProps {
   host: Host | undefined;
@@ -30,6 +31,7 @@ export function StatusBanners({ host, offlineHint }: StatusBannersProps) {
     label: t(retry.isRunning ? 'common.retrying' : 'common.retry'),
     onPress: retry.run,
   };
+  if (useIsViewportShort()) return null;
   return (
     <>
       {host && <HostBanner host={host} offlineHint={offlineHint} retryAction={retryAction} />}
@@ -94,5 +96,5 @@ function HostBanner({
 }
 
 function BannerSlot({ children }: PropsWithChildren) {
-  return <View style={LAYOUT.listContent}>{children}</View>;
+  return <FixedArea style={LAYOUT.listContent}>{children}</FixedArea>;
 }

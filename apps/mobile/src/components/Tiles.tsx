@@ -10,19 +10,15 @@ export function TileRow(props: ViewProps) {
 }
 
 /** Tiles share a row equally. With large text each takes the width of its content, and they wrap. */
-function useTileWidthStyle() {
-  const { fontScale } = useWindowDimensions();
-  return fontScale > MAX_FIXED_FONT_SCALE ? styles.contentWidth : LAYOUT.fill;
-}
-
 export function Tile({ style, ...props }: TouchableProps) {
   const colors = useColors();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FIXED_FONT_SCALE;
   const backgroundColor = props.disabled ? colors.surfaceMuted : colors.surface;
   return (
     <Touchable
       style={[
         LAYOUT.center,
-        useTileWidthStyle(),
+        hasLargeText ? styles.contentWidth : LAYOUT.fill,
         styles.tile,
         { backgroundColor, borderColor: colors.divider },
         style,
@@ -36,7 +32,7 @@ export function StatTile({ value, label }: { value: string; label: string }) {
   return (
     <View
       accessible
-      style={[useTileWidthStyle(), styles.stat, { backgroundColor: useColors().surfaceMuted }]}
+      style={[styles.contentWidth, styles.stat, { backgroundColor: useColors().surfaceMuted }]}
     >
       <Text variant="heading">{value}</Text>
       <Caption>{label}</Caption>

@@ -25,6 +25,7 @@ const LIGHT_COLORS = {
   // Pictures and the camera look the same in both schemes, and so does what is drawn over them.
   mediaBackground: '#000000',
   scrim: 'rgba(10, 12, 20, 0.66)',
+  scrimSoft: 'rgba(10, 12, 20, 0.32)',
   onScrim: '#ffffff',
 };
 
@@ -81,7 +82,7 @@ export const SPACING = { gutter: 20, gap: 12, card: 14, small: 8 };
 export const RADII = { card: 18, button: 15, input: 14, tile: 12, tabBar: 22, pill: 999 };
 export const SIZES = { touchTarget: 44, button: 50 };
 
-/** Headers and tab bars do not scroll, so their text grows less than the content's. */
+/** The limit on the system's text size for badges, and for areas that do not scroll. */
 export const MAX_FIXED_FONT_SCALE = 1.3;
 
 export const TYPOGRAPHY = StyleSheet.create({

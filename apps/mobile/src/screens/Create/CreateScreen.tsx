@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { HostTabScreen } from '../../components/HostTabScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIsViewportShort } from '../../hooks/useIsViewportShort';
 import { useRefreshOnFocus } from '../../hooks/usePolling';
 import { t } from '../../i18n';
 import type { CreateTabParams } from '../../navigation/routes';
@@ -41,6 +42,7 @@ function CreateTabs({ host }: { host: Host }) {
 }
 
 function KindTabBar({ state, navigation }: BottomTabBarProps) {
+  if (useIsViewportShort()) return null;
   return (
     <View style={LAYOUT.listContent}>
       <SegmentedControl

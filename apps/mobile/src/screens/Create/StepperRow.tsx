@@ -64,5 +64,5 @@ export function StepperRow({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 38 },
+  value: { minWidth: 42 },
 });

@@ -36,7 +36,10 @@ export function ExportFooter({
       )}
       {stage === 'upscaling' && (
         <HeaderCard>
-          <Row title={t('export.upscaling')} subtitle={t('export.upscalingDetail')} />
+          <Row
+            title={t(runningJob ? 'export.upscaling' : 'export.waiting')}
+            subtitle={t('export.upscalingDetail')}
+          />
           <JobProgress runningJob={runningJob} />
         </HeaderCard>
       )}

@@ -6,6 +6,7 @@ import { ListCard } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Screen, ScreenContent } from '../../components/Screen';
+import { StatusBanners } from '../../components/StatusBanners';
 import { useApp } from '../../hooks/useApp';
 import { useActiveHost } from '../../hooks/useStores';
 import { t } from '../../i18n';
@@ -25,6 +26,9 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
 
   return (
     <Screen title={t('common.export')}>
+      {exportFlow.stage === 'upscaling' && (
+        <StatusBanners host={host} offlineHint={t('export.offlineHint')} />
+      )}
       <ScreenContent>
         {firstAsset && (
           <AssetPicture asset={firstAsset} maxHeightFraction={0.31}>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -18,7 +18,7 @@ export function FilterBar({
 }) {
   const isSearching = filter.query !== undefined;
   return (
-    <View style={[LAYOUT.gutter, LAYOUT.tightStack]}>
+    <View style={[LAYOUT.gutter, LAYOUT.tightStack, styles.bar]}>
       <View style={LAYOUT.tightRow}>
         <View style={LAYOUT.fill}>
           <SegmentedControl
@@ -51,3 +51,7 @@ export function FilterBar({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { paddingBottom: 4 },
+});

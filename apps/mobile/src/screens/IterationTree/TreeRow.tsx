@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PictureBadge } from '../../components/Badge';
 import { useCardStyle } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
@@ -43,7 +44,10 @@ export function TreeRow({ node, baseDepth, isLevelShown, isCurrent, onPress }: T
           asset={asset}
           size={56}
           placeholderIcon={asset ? undefined : 'image-off-outline'}
-        />
+        >
+          {asset?.origin === 'upscaled' && <PictureBadge label={t('common.upscaled')} />}
+          {asset?.type === 'video' && <PictureBadge icon="play" />}
+        </Thumbnail>
         <View style={LAYOUT.fill}>
           {prompt && basePrompt ? (
             <PromptChanges basePrompt={basePrompt} prompt={prompt} />

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { RADII, useColors } from '../../theme/theme';
 
-export function CodeBox({ code, variant }: { code: string; variant: 'label' | 'heading' }) {
+export function CodeBox({ code }: { code: string }) {
   return (
     <View style={[styles.box, { backgroundColor: useColors().surfaceMuted }]}>
-      <Text selectable variant={variant} align="center" style={styles.code}>
+      <Text selectable variant="button" align="center">
         {code}
       </Text>
     </View>
@@ -14,6 +14,5 @@ export function CodeBox({ code, variant }: { code: string; variant: 'label' | 'h
 }
 
 const styles = StyleSheet.create({
-  box: { padding: 10, borderRadius: RADII.tile },
-  code: { letterSpacing: 0.6 },
+  box: { paddingVertical: 11, paddingHorizontal: 4, borderRadius: RADII.tile },
 });

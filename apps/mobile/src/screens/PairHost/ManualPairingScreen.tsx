@@ -1,6 +1,6 @@
 import { formatSecurityCode, PIN_LENGTH } from '@nearbrush/protocol';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { AddressFields } from '../../components/AddressFields';
 import { Banner } from '../../components/Banner';
@@ -30,6 +30,7 @@ export function ManualPairingScreen({ route }: ScreenProps<'ManualPairing'>) {
   const settingsAction = useOpenSettingsAction();
   const addressForm = useAddressForm(baseUrl);
   const { endpoint, ...lookup } = useHostLookup(addressForm.baseUrl);
+  const scrollView = useRef<ScrollView>(null);
   const [pin, setPin] = useState('');
   const pairing = usePairing((shownEndpoint: Endpoint) => {
     Keyboard.dismiss();
@@ -41,6 +42,11 @@ export function ManualPairingScreen({ route }: ScreenProps<'ManualPairing'>) {
     lookup.repeatLookup();
   }
 
+  // On a small screen, the host card pushes the PIN and its error out of view.
+  function revealPin() {
+    if (endpoint) scrollView.current?.scrollToEnd();
+  }
+
   function editPin(nextPin: string) {
     setPin(nextPin);
     pairing.clearError();
@@ -48,7 +54,7 @@ export function ManualPairingScreen({ route }: ScreenProps<'ManualPairing'>) {
 
   return (
     <Screen title={t('pairing.manual')}>
-      <ScreenContent>
+      <ScreenContent ref={scrollView} onContentSizeChange={revealPin}>
         {cameraProblem && (
           <Banner
             tone="warning"
@@ -68,7 +74,7 @@ export function ManualPairingScreen({ route }: ScreenProps<'ManualPairing'>) {
               title={t('pairing.found')}
               subtitle={t('pairing.compareCode')}
             />
-            <CodeBox variant="heading" code={formatSecurityCode(endpoint.certificateSha256)} />
+            <CodeBox code={formatSecurityCode(endpoint.certificateSha256)} />
           </HeaderCard>
         )}
         <PinInput

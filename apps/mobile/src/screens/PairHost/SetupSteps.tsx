@@ -41,7 +41,7 @@ export function SetupSteps() {
             {isExpanded && (
               <View style={[LAYOUT.tightStack, styles.detail]}>
                 <Caption>{t(`pairing.steps.${step}.detail`)}</Caption>
-                {step === 'start' && <CodeBox variant="label" code={t('pairing.bridgeCommand')} />}
+                {step === 'start' && <CodeBox code={t('pairing.bridgeCommand')} />}
               </View>
             )}
           </View>

@@ -3,7 +3,7 @@ import { isFinalState } from '@nearbrush/protocol';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useOpenDraft } from '../../hooks/useOpenDraft';
 import { t } from '../../i18n';
 import type { Job } from '../../stores/records';
@@ -26,6 +26,7 @@ export function JobSheet({ job, onClose }: { job: Job; onClose(): void }) {
       onClose={onClose}
     >
       <Text numberOfLines={6}>{job.settings.prompt || getJobTitle(job)}</Text>
+      {job.kind !== 'upscale' && <Caption>{t('queue.seed', { seed: job.settings.seed })}</Caption>}
       {job.errorMsg && <Banner tone="danger" title={job.errorMsg} />}
       {(job.state === 'failed' || job.state === 'stopped') && (
         <Button

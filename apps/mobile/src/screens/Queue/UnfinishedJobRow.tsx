@@ -1,5 +1,5 @@
-import { memo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Badge } from '../../components/Badge';
@@ -32,9 +32,10 @@ export const UnfinishedJobRow = memo(function UnfinishedJobRow({
   const runningJob = useRunningJob(job);
   const isStopping = useSession((session) => session.stoppingJobIds.includes(job.id));
   const wait = useEstimatedWait(job.hostId, waitSec);
-  // The release that ends a swipe can also arrive as a press.
-  const swipedJobId = useRef<string>(undefined);
+  // A recycled row keeps its state, so the state names its job.
+  const [swipedJobId, setSwipedJobId] = useState<string>();
 
+  const isSwiped = swipedJobId === job.id;
   const isRunning = job.state === 'running';
   const isPending = job.state === 'pending';
   const phase = isStopping ? 'stopping' : runningJob?.phase;
@@ -45,6 +46,7 @@ export const UnfinishedJobRow = memo(function UnfinishedJobRow({
     _translation: unknown,
     swipeable: SwipeableMethods,
   ) {
+    if (!isSwiped) return <View style={styles.stopButton} />;
     return (
       <Touchable
         onPress={() => {
@@ -69,13 +71,14 @@ export const UnfinishedJobRow = memo(function UnfinishedJobRow({
         enabled={!isPending}
         overshootRight={false}
         renderRightActions={renderStopButton}
-        onSwipeableOpenStartDrag={() => (swipedJobId.current = job.id)}
-        onSwipeableClose={() => (swipedJobId.current = undefined)}
+        onSwipeableOpenStartDrag={() => setSwipedJobId(job.id)}
+        onSwipeableClose={() => setSwipedJobId(undefined)}
         childrenContainerStyle={{ backgroundColor: colors.surface }}
       >
         <Touchable
           disabled={isPending}
-          onPress={() => swipedJobId.current !== job.id && onSelect(job.id)}
+          // The release that ends a swipe can also arrive as a press.
+          onPress={() => !isSwiped && onSelect(job.id)}
           accessibilityActions={isPending ? [] : [{ name: 'stop', label: t('queue.stop') }]}
           onAccessibilityAction={stopJob}
           style={[styles.row, isRunning && styles.runningRow]}
