@@ -1,0 +1,21 @@
+/** The prefix of each URL literal that a release bundle may contain. None of them is requested. */
+export const URL_PREFIXES = {
+  'http://[${': "Template with which zod's IPv6 check parses a value",
+  'http://json-schema.org/draft-': 'Schema identifier in zod',
+  'http://www.w3.org/2000/svg': 'XML namespace',
+  'https://dev.to/li/how-to-requestpermission': 'Message of Reanimated',
+  'https://docs.swmansion.com/react-native-reanimated/docs/': 'Message of Reanimated',
+  'https://docs.swmansion.com/react-native-worklets/docs/': 'Message of Worklets',
+  'https://github.com/AppAndFlow/react-native-safe-area-context': 'Message of React Native',
+  'https://github.com/mysticatea': 'Licence comment of event-target-shim',
+  'https://github.com/react-native-clipboard/clipboard': 'Message of React Native',
+  'https://github.com/react-native-community/cli/': 'Message about autolinking',
+  'https://github.com/react-native-progress-view/': 'Message of React Native',
+  'https://github.com/react-native-push-notification/ios': 'Message of React Native',
+  'https://github.com/reactwg/react-native-new-architecture/': 'Message of Nitro',
+  'https://github.com/software-mansion/react-native-gesture-handler/': 'Message of Gesture Handler',
+  'https://json-schema.org/draft/': 'Schema identifier in zod',
+  'https://react.dev/link/': 'Message of React',
+  'https://react.i18next.com/latest/': 'Message of react-i18next',
+  'https://reactnavigation.org/docs/': 'Message of React Navigation',
+};
