@@ -7,7 +7,7 @@ import type { Job } from '../stores/records';
 import { AppError, getErrorCode, ignoreErrorCode } from '../utils/appError';
 import type { AppContext } from './context';
 import { createHostClient } from './hostClient';
-import { waitUntilLibraryLoaded } from './lifecycle';
+import { waitForState, waitUntilLibraryLoaded } from './lifecycle';
 
 export type NewJob = Pick<Job, 'id' | 'kind' | 'settings' | 'sourceAssetId' | 'referenceAssetId'>;
 
@@ -27,6 +27,11 @@ export async function enqueueJobs(
   stores.session.setState(({ pendingJobs }) => ({ pendingJobs: [...pendingJobs, ...jobs] }));
   try {
     await waitUntilLibraryLoaded(context);
+    // One call at a time sends to a host, which keeps the order and uploads a shared input once.
+    await waitForState(
+      stores.session,
+      ({ pendingJobs }) => pendingJobs.find((job) => job.hostId === hostId) === jobs[0],
+    );
     // The job ids are stored before the host sees them, so an exit cannot cause a duplicate.
     await stores.flushWrites();
     const unsentJobs = jobs.filter(
@@ -37,9 +42,10 @@ export async function enqueueJobs(
     await poller.pollHost(hostId);
     return unsentJobs.length;
   } catch (error) {
-    if (getFailureState(error)) {
-      // The poll finds the exact connection state, and any job whose response was lost.
-      updateConnection(stores, hostId, { state: 'offline' });
+    const state = getFailureState(error);
+    if (state) {
+      // The poll tries the host's other addresses, and finds any job whose response was lost.
+      updateConnection(stores, hostId, { state: state === 'unauthorized' ? state : 'offline' });
       void poller.pollHost(hostId);
     }
     throw error;

@@ -20,11 +20,12 @@ export async function runUpscale(
   source: Asset,
   id: string,
 ): Promise<Job | undefined> {
-  const { jobs } = context.stores;
+  const { connections, jobs } = context.stores;
   await enqueueJobs(context, host.id, [
     { id, kind: 'upscale', settings: buildUpscaleSettings(source), sourceAssetId: source.id },
   ]);
-  // A job that the host refused is never stored under `id`.
+  // After a successful poll, only a job that the host refused is not stored under `id`.
+  await waitForState(connections, (connectionById) => connectionById[host.id]?.state === 'online');
   await waitForState(jobs, (records) => isFinalState(records.get(id)?.state ?? 'failed'));
   return jobs.getRecord(id);
 }

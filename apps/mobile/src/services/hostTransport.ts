@@ -77,13 +77,12 @@ function buildTransportRequest(
 }
 
 function createResponseError(
-  { method, path }: HostRequest,
+  { method, path, token }: HostRequest,
   { statusCode, bodyText }: TransportResponse,
 ) {
-  const code =
-    parseJson(bodyText, errorResponseSchema)?.code ??
-    ERROR_CODE_BY_STATUS[statusCode] ??
-    'invalid_response';
+  // Before pairing, a bare status can come from any program.
+  const fallbackCode = (token && ERROR_CODE_BY_STATUS[statusCode]) || 'invalid_response';
+  const code = parseJson(bodyText, errorResponseSchema)?.code ?? fallbackCode;
   return new AppError(code, `${method} ${path} returned status ${statusCode}`);
 }
 
