@@ -1,3 +1,5 @@
+import type { RemoteJob } from '@nearbrush/protocol';
+
 import { getFailureState } from '../stores/connections';
 import type { Draft, Job, Tombstone } from '../stores/records';
 import type { Stores } from '../stores/stores';
@@ -70,10 +72,11 @@ export function applyTombstones(stores: Stores, ids: string[]) {
   );
 }
 
-/** Schedules the deletion again for each job that the host lists although it has a tombstone. */
-export function reopenTombstones(stores: Stores, hostId: string, listedJobIds: string[]) {
+/** Schedules the deletion again for each job or input that the host lists despite a tombstone. */
+export function reopenTombstones(stores: Stores, hostId: string, remoteJobs: RemoteJob[]) {
   stores.tombstones.saveRecords(
-    listedJobIds
+    remoteJobs
+      .flatMap(({ id, source, reference }) => [id, source?.assetId, reference?.assetId])
       .flatMap((id) => stores.tombstones.getRecord(id) ?? [])
       .filter(({ pendingHostIds }) => !pendingHostIds.includes(hostId))
       .map((tombstone) => ({
@@ -99,6 +102,8 @@ export async function sendPendingDeletions(context: CoreContext, hostId: string)
   const tombstones = listPendingTombstones(stores, hostId).filter(
     ({ id }) => !uploadableIds.includes(id),
   );
+  // The tombstones are stored before the host acts on them, unless the disk is full.
+  await stores.flushWrites().catch(() => undefined);
 
   for (const tombstone of tombstones) {
     try {

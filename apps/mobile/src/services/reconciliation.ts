@@ -55,6 +55,7 @@ async function reconcileQueue(
     }
     const changedJobs = applyQueuePage(stores, hostId, page.jobs);
     onJobsFinished(changedJobs.filter((job) => isFinalState(job.state)));
+    reopenTombstones(stores, hostId, page.jobs);
     for (const job of page.jobs) listedJobIds.add(job.id);
     revision = page.revision;
   } while (page.hasMore);
@@ -64,7 +65,6 @@ async function reconcileQueue(
     const lostJobs = listUnfinishedJobs(stores, hostId).filter((job) => !listedJobIds.has(job.id));
     stores.jobs.saveRecords(lostJobs.map((job) => failJob(job, 'job_lost')));
   }
-  reopenTombstones(stores, hostId, [...listedJobIds]);
   if (revision !== host.revision) stores.hosts.updateRecord(hostId, { revision });
 
   const { runningJob, engineState, otherDeviceJobCount } = page;
