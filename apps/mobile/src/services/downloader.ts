@@ -25,7 +25,8 @@ export function createDownloader(context: CoreContext) {
       .listRecords()
       .filter((host) => getConnection(stores, host.id).state === 'online');
     waitingFiles = listMissingFiles(context, stores.assets.listRecords(), onlineHosts).filter(
-      ({ localUri }) => (backoffs.get(localUri)?.retryAtMs ?? 0) <= Date.now(),
+      ({ localUri }) =>
+        !activeDownloads.has(localUri) && (backoffs.get(localUri)?.retryAtMs ?? 0) <= Date.now(),
     );
     while (workers.size < WORKER_COUNT) {
       const worker = runWorker().finally(() => workers.delete(worker));
@@ -39,7 +40,8 @@ export function createDownloader(context: CoreContext) {
       if (!stores.session.getState().isForeground) return;
       try {
         await ensureFile(file);
-        stores.session.setState({ hasFileWriteFailed: false });
+        // A small file can fit on a full disk, so only a repeated download shows that there is space.
+        if (backoffs.delete(file.localUri)) stores.session.setState({ hasFileWriteFailed: false });
       } catch (error) {
         recordFailure(file, error);
       }

@@ -1,4 +1,4 @@
-import { getFailureState, updateConnection } from '../stores/connections';
+import { getConnection, getFailureState, updateConnection } from '../stores/connections';
 import { listUnfinishedJobs } from '../stores/jobs';
 import { getPreferences } from '../stores/preferences';
 import type { Host } from '../stores/records';
@@ -8,7 +8,7 @@ import { listPendingTombstones, sendPendingDeletions } from './deletion';
 import { listMissingFiles } from './download';
 import type { Downloader } from './downloader';
 import { relocateHost } from './hostDiscovery';
-import { waitUntilLibraryLoaded } from './lifecycle';
+import { waitUntilForeground, waitUntilLibraryLoaded } from './lifecycle';
 import { isSamePairing, reconcileHost } from './reconciliation';
 
 const IDLE_POLL_INTERVAL_MS = 15_000;
@@ -55,6 +55,7 @@ export function createPoller(context: CoreContext, downloader: Downloader) {
   async function runPoll(hostId: string) {
     clearTimeout(timers.get(hostId));
     await waitUntilLibraryLoaded(context);
+    await waitUntilForeground(context);
     const host = stores.hosts.getRecord(hostId);
     if (!host) return;
     try {
@@ -104,9 +105,13 @@ export function createPoller(context: CoreContext, downloader: Downloader) {
 
   function needsPolling(host: Host): boolean {
     const { id, isActive } = host;
+    // Until a poll succeeds, an unanswered Submit may have left jobs on the host.
+    const mayHaveUnknownJobs =
+      getConnection(stores, id).state !== 'online' &&
+      stores.drafts.listRecords().some((draft) => draft.submission?.hostId === id);
     return (
       isActive ||
-      stores.drafts.listRecords().some((draft) => draft.submission?.hostId === id) ||
+      mayHaveUnknownJobs ||
       listUnfinishedJobs(stores, id).length > 0 ||
       listPendingTombstones(stores, id).length > 0 ||
       listMissingFiles(context, stores.assets.listRecords(), [host]).length > 0

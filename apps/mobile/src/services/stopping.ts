@@ -1,4 +1,5 @@
 import type { Job } from '../stores/records';
+import { getErrorCode } from '../utils/appError';
 import type { AppContext } from './context';
 import { createHostClient } from './hostClient';
 
@@ -31,6 +32,8 @@ async function requestStop(
     await sendStop();
     await poller.pollHost(hostId);
   } catch (error) {
+    // Only a listing from revision 0 fails the jobs that the host no longer has.
+    if (getErrorCode(error) === 'not_found') stores.hosts.updateRecord(hostId, { revision: 0 });
     void poller.pollHost(hostId);
     throw error;
   } finally {
