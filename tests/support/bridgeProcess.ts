@@ -2,12 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createNodeTransport } from '../../dev/fake-device/nodeTransport';
 import { scripts } from '../../package.json';
 import { findFreePort } from '../../services/bridge/src/engine/wangp/process';
 import { killProcessTree } from '../../services/bridge/src/system/processes';
-import { waitUntil } from './bridgeClient';
 import { createFakeWangp, isProcessRunning, SELECTION } from './fakeWangp';
 
 const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../..');
@@ -79,10 +79,12 @@ export async function prepareBridgeProcess(configOverrides = {}) {
     /** Resolves when the bridge and WanGP are ready. After `stop`, it reuses the port and data. */
     async start(flags: string[] = []) {
       const run = (currentRun = spawnBridge(flags));
-      await waitUntil(() => {
-        if (run.child.exitCode !== null) throw new Error(`The bridge exited: ${run.output}`);
-        return run.output.includes('GB free') && run.output.includes('WanGP is ready');
-      });
+      while (!run.output.includes('GB free') || !run.output.includes('WanGP is ready')) {
+        if (run.child.exitCode !== null || run.child.signalCode) {
+          throw new Error(`The bridge exited: ${run.output}`);
+        }
+        await sleep(10);
+      }
       bridge.certificateSha256 = await createNodeTransport().fetchCertificateSha256(
         baseUrl,
         30_000,
