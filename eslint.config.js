@@ -59,6 +59,8 @@ const SERVICE_IMPORTS = { regex: '/services/', message: 'Stores must not depend 
 function restrictImports(files, patterns) {
   const paths = [
     { name: 'react-native-fs', importNames: NETWORK_FUNCTIONS, message: NETWORK_MESSAGE },
+    { name: 'react-native-svg', importNames: ['SvgUri', 'fetchText'], message: NETWORK_MESSAGE },
+    { name: 'react-native-svg/css', message: NETWORK_MESSAGE },
   ];
   return { files, rules: { 'no-restricted-imports': ['error', { paths, patterns }] } };
 }
