@@ -3,17 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import type { AddressForm } from '../hooks/useAddressForm';
 import { t } from '../i18n';
 import { getErrorMessage } from '../i18n/errorText';
-import { LAYOUT } from '../theme/theme';
+import { LAYOUT, useHasLargeText } from '../theme/theme';
 import { Section } from './Section';
 import { FieldError, TextBox } from './TextField';
 
 export function AddressFields({ form }: { form: AddressForm }) {
   const errorMessage = form.errorCode && getErrorMessage(form.errorCode);
   const isPortInvalid = form.errorCode === 'port_invalid';
+  const hasLargeText = useHasLargeText();
   return (
     <View style={LAYOUT.tightStack}>
-      <View style={LAYOUT.columns}>
-        <View style={styles.address}>
+      <View style={hasLargeText ? LAYOUT.tightStack : LAYOUT.columns}>
+        <View style={!hasLargeText && styles.address}>
           <Section title={t('pairing.address')}>
             <TextBox
               label={t('pairing.address')}
@@ -30,7 +31,7 @@ export function AddressFields({ form }: { form: AddressForm }) {
             />
           </Section>
         </View>
-        <View style={styles.port}>
+        <View style={!hasLargeText && styles.port}>
           <Section title={t('pairing.port')}>
             <TextBox
               label={t('pairing.port')}

@@ -5,7 +5,7 @@ import { getErrorText } from '../i18n/errorText';
 import { LAYOUT, RADII, SPACING, type Tone, TONES, useColors } from '../theme/theme';
 import { type Action, TextButton } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Caption, Text } from './Text';
+import { Caption, FixedArea, Text } from './Text';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   primary: 'information-outline',
@@ -42,7 +42,11 @@ export function Banner({ tone, title, detail, icon = DEFAULT_ICONS[tone], action
         </Text>
         {detail ? <Caption color={foreground}>{detail}</Caption> : null}
       </View>
-      {action && <TextButton {...action} color={foreground} />}
+      {action && (
+        <FixedArea style={styles.action}>
+          <TextButton {...action} color={foreground} />
+        </FixedArea>
+      )}
     </View>
   );
 }
@@ -55,6 +59,7 @@ export function ErrorBanner({ error, action }: { error: unknown; action?: Action
 }
 
 const styles = StyleSheet.create({
+  action: { maxWidth: 72 },
   banner: {
     borderRadius: RADII.input,
     paddingHorizontal: SPACING.gap,

@@ -83,7 +83,7 @@ export function Button({
 /** Buttons side by side. They wrap when their labels do not fit. */
 export function ButtonRow({ children }: PropsWithChildren) {
   return (
-    <View style={[LAYOUT.columns, styles.buttonRow]}>
+    <View style={[LAYOUT.columns, LAYOUT.wrap]}>
       {Children.map(children, (child) => (
         <View style={styles.buttonCell}>{child}</View>
       ))}
@@ -144,7 +144,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.small,
   },
   pill: { borderRadius: RADII.pill, paddingHorizontal: SPACING.card, gap: 5 },
-  buttonRow: { flexWrap: 'wrap' },
   buttonCell: { flexGrow: 1, minWidth: '40%' },
   textButton: { justifyContent: 'center' },
   iconButton: { borderRadius: RADII.pill },

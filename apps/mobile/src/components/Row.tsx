@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, LAYOUT, SIZES } from '../theme/theme';
+import { type ColorName, LAYOUT, SIZES, useHasLargeText } from '../theme/theme';
 import { Icon } from './Icon';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,10 +27,11 @@ export function Row({
   trailing,
   isDense,
 }: RowProps) {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={[LAYOUT.row, isDense ? styles.denseRow : styles.row]}>
+    <View style={[LAYOUT.row, isDense ? styles.denseRow : styles.row, hasLargeText && LAYOUT.wrap]}>
       {leading}
-      <View style={LAYOUT.fill}>
+      <View style={[LAYOUT.fill, hasLargeText && styles.largeText]}>
         <Text variant="label" color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </Text>
@@ -66,5 +67,6 @@ export function LinkRow({
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.button, paddingVertical: 11 },
   denseRow: { minHeight: SIZES.touchTarget, paddingVertical: 6 },
+  largeText: { minWidth: '60%' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

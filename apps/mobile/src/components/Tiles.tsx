@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { type ColorName, LAYOUT, MAX_FIXED_FONT_SCALE, RADII, useColors } from '../theme/theme';
+import { type ColorName, LAYOUT, RADII, useColors, useHasLargeText } from '../theme/theme';
 import { Caption, Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export function TileRow(props: ViewProps) {
-  return <View style={[LAYOUT.columns, styles.row]} {...props} />;
+  return <View style={[LAYOUT.columns, LAYOUT.wrap]} {...props} />;
 }
 
 /** Tiles share a row equally. With large text each takes the width of its content, and they wrap. */
 export function Tile({ style, ...props }: TouchableProps) {
   const colors = useColors();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FIXED_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const backgroundColor = props.disabled ? colors.surfaceMuted : colors.surface;
   return (
     <Touchable
@@ -91,7 +91,6 @@ export function OptionTiles<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap' },
   contentWidth: { flexGrow: 1, maxWidth: '100%' },
   tile: {
     gap: 1,

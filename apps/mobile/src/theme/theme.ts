@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 const LIGHT_COLORS = {
   backgroundStart: '#fffaf5',
@@ -85,6 +85,11 @@ export const SIZES = { touchTarget: 44, button: 50 };
 /** The limit on the system's text size for badges, and for areas that do not scroll. */
 export const MAX_FIXED_FONT_SCALE = 1.3;
 
+/** Whether the text is so large that side-by-side parts must wrap. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > MAX_FIXED_FONT_SCALE;
+}
+
 export const TYPOGRAPHY = StyleSheet.create({
   title: { fontFamily: 'Geist-SemiBold', fontSize: 26, lineHeight: 32, letterSpacing: -0.7 },
   heading: { fontFamily: 'Geist-SemiBold', fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
@@ -102,6 +107,7 @@ export const TYPOGRAPHY = StyleSheet.create({
 export const LAYOUT = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  wrap: { flexWrap: 'wrap' },
   transparent: { backgroundColor: 'transparent' },
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },

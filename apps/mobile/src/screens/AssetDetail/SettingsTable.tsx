@@ -29,9 +29,9 @@ export function SettingsTable({ asset }: { asset: Asset }) {
         {listFields(asset).map(
           ([field, value]) =>
             value !== undefined && (
-              <View key={field} accessible style={[LAYOUT.row, styles.row]}>
+              <View key={field} accessible style={[LAYOUT.row, LAYOUT.wrap, styles.row]}>
                 <Caption>{t(`assetDetail.fields.${field}`)}</Caption>
-                <Text selectable variant="captionStrong" align="right" style={LAYOUT.fill}>
+                <Text selectable variant="captionStrong" style={LAYOUT.shrink}>
                   {value}
                 </Text>
               </View>
@@ -64,5 +64,5 @@ function listFields(asset: Asset) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 9 },
+  row: { justifyContent: 'space-between', rowGap: 0, paddingVertical: 9 },
 });

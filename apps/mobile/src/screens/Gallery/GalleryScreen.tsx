@@ -71,6 +71,7 @@ export function GalleryScreen() {
       {hasAssets && <FilterBar filter={filter} onChange={setFilter} />}
       {isLibraryLoaded && assets.length > 0 ? (
         <AssetGrid
+          key={deferredFilter.mediaType}
           assets={assets}
           selectedIds={selection.selectedIds}
           onPress={selection.selectedIds ? selection.toggleAsset : openAsset}

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { t } from '../../i18n';
-import { LAYOUT, SPACING } from '../../theme/theme';
+import { LAYOUT, SPACING, useHasLargeText } from '../../theme/theme';
 import { CardSegment } from './CardSegment';
 import { describeFinishedJob, getJobTitle } from './jobText';
 import { JobThumbnail } from './JobThumbnail';
@@ -22,6 +22,8 @@ export const FinishedJobRow = memo(function FinishedJobRow({
 }: JobItem & { onSelect(jobId: string): void }) {
   const navigation = useNavigation();
   const { isHostOnline, retryJob } = useJobActions(job);
+  // With large text the message needs the width, and the job's sheet offers Retry.
+  const hasRetryButton = !useHasLargeText() && job.state !== 'done';
   const assetId = job.resultAssetId;
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
@@ -41,7 +43,7 @@ export const FinishedJobRow = memo(function FinishedJobRow({
             trailing={assetId && <Icon name="chevron-right" color="textMuted" />}
           />
         </Touchable>
-        {job.state !== 'done' && (
+        {hasRetryButton && (
           <Button
             isCompact
             variant="secondary"

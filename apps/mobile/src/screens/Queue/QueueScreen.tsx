@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { EmptyState, LoadingState } from '../../components/EmptyState';
@@ -47,6 +47,13 @@ function QueueList({ host }: { host: Host }) {
   const refreshControl = <RefreshControl refreshing={refresh.isRunning} onRefresh={refresh.run} />;
   useRefreshOnFocus(host.id, { isQueue: true });
 
+  // Submit opens this screen, which may still be scrolled to the finished jobs.
+  const list = useRef<FlashListRef<QueueItem>>(null);
+  const isSubmitting = pendingJobs.length > 0;
+  useEffect(() => {
+    if (isSubmitting) list.current?.scrollToOffset({ offset: 0 });
+  }, [isSubmitting]);
+
   function renderItem({ item }: { item: QueueItem }) {
     if (item === 'upNext') return <Section title={t('queue.upNext')} />;
     if (item === 'finished') {
@@ -76,6 +83,7 @@ function QueueList({ host }: { host: Host }) {
     <>
       {queue.unfinishedCount > 0 && <QueueSummary hostId={host.id} queue={queue} />}
       <FlashList
+        ref={list}
         data={queue.items}
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.job.id)}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../../components/Button';
 import { ConfirmSheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { FixedArea, Text } from '../../components/Text';
 import { useApp } from '../../hooks/useApp';
 import { useConnection } from '../../hooks/useStores';
 import { t } from '../../i18n';
@@ -28,21 +28,23 @@ export function QueueSummary({
   const closeSheet = () => setJobsToStop(undefined);
 
   return (
-    <View style={[LAYOUT.row, LAYOUT.gutter, styles.summary]}>
-      <Text color="textMuted" style={LAYOUT.fill}>
-        {joinCaption(
-          t('queue.jobCount', { count: queue.unfinishedCount }),
-          wait && t('queue.doneIn', { duration: wait }),
-          otherJobCount > 0 && t('queue.otherJobs', { count: otherJobCount }),
+    <>
+      <FixedArea style={[LAYOUT.row, LAYOUT.gutter, styles.summary]}>
+        <Text color="textMuted" style={LAYOUT.fill}>
+          {joinCaption(
+            t('queue.jobCount', { count: queue.unfinishedCount }),
+            wait && t('queue.doneIn', { duration: wait }),
+            otherJobCount > 0 && t('queue.otherJobs', { count: otherJobCount }),
+          )}
+        </Text>
+        {queue.acceptedJobs.length > 0 && (
+          <TextButton
+            color="danger"
+            label={t('queue.stopAll')}
+            onPress={() => setJobsToStop(queue.acceptedJobs)}
+          />
         )}
-      </Text>
-      {queue.acceptedJobs.length > 0 && (
-        <TextButton
-          color="danger"
-          label={t('queue.stopAll')}
-          onPress={() => setJobsToStop(queue.acceptedJobs)}
-        />
-      )}
+      </FixedArea>
       {jobsToStop && (
         <ConfirmSheet
           title={t('queue.stopAllTitle', { count: jobsToStop.length })}
@@ -52,7 +54,7 @@ export function QueueSummary({
           onClose={closeSheet}
         />
       )}
-    </View>
+    </>
   );
 }
 
