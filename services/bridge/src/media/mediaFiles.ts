@@ -1,12 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { chmod, mkdir, open, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { idSchema, type ImageSize, type MediaRecord } from '@nearbrush/protocol';
 
-import { type ImageInfo, writeNormalizedImage, writeThumbnail } from './images';
+import { type ImageInfo, inspectImage, writeNormalizedImage, writeThumbnail } from './images';
 import { clearMp4Metadata } from './mp4Metadata';
+import { isPlainPng } from './plainPng';
 
 export interface FileKey {
   /** Random, because an `assetId` is unique only within a device. */
@@ -53,10 +54,19 @@ export function createMediaFiles(mediaDirectory: string) {
     }
   }
 
+  function storeImage(inputPath: string, image: ImageInfo, { isNormalized = false } = {}) {
+    return storeFile({ ...image, durationSec: null }, async (filePath, thumbnailPath) => {
+      if (isNormalized) await rename(inputPath, filePath);
+      else await writeNormalizedImage(inputPath, filePath, image.format);
+      await writeThumbnail(filePath, thumbnailPath);
+    });
+  }
+
   return {
     getFilePath,
     getThumbnailPath,
     removeFiles,
+    storeImage,
 
     /** Creates the directory, and removes the bridge's files that are not in `expectedFiles`. */
     async prepareDirectory(expectedFiles: FileKey[]): Promise<void> {
@@ -82,11 +92,11 @@ export function createMediaFiles(mediaDirectory: string) {
       }
     },
 
-    storeImage: (inputPath: string, image: ImageInfo) =>
-      storeFile({ ...image, durationSec: null }, async (filePath, thumbnailPath) => {
-        await writeNormalizedImage(inputPath, filePath, image.format);
-        await writeThumbnail(filePath, thumbnailPath);
-      }),
+    /** Moves a plain PNG without encoding it again, because the GPU is idle until this resolves. */
+    async storeResultImage(inputPath: string): Promise<StoredFile> {
+      const [image, bytes] = await Promise.all([inspectImage(inputPath), readFile(inputPath)]);
+      return storeImage(inputPath, image, { isNormalized: isPlainPng(bytes) });
+    },
 
     storeVideo: (inputPath: string, posterPath: string, video: Omit<MediaProperties, 'format'>) =>
       storeFile({ ...video, format: 'mp4' }, async (filePath, thumbnailPath) => {

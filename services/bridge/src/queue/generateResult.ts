@@ -2,7 +2,6 @@ import { getResultMediaType, mediaRecordSchema } from '@nearbrush/protocol';
 
 import type { BridgeContext } from '../context';
 import { EngineError, type EngineJob, type RunJobOptions } from '../engine/engine';
-import { inspectImage } from '../media/images';
 import type { StoredFile } from '../media/mediaFiles';
 import { toMediaRecord } from '../media/mediaStore';
 import type { JobRow } from './jobStore';
@@ -31,7 +30,7 @@ export async function generateResult(
     const result = await engine.runJob(engineJob, options);
     return result.type === 'video' && engineJob.sourceFilePath
       ? mediaFiles.storeVideo(outputFilePath, engineJob.sourceFilePath, result)
-      : mediaFiles.storeImage(outputFilePath, await inspectImage(outputFilePath));
+      : mediaFiles.storeResultImage(outputFilePath);
   });
 
   // One invalid record would make the phone reject every page that contains it.
