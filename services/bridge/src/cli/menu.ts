@@ -71,11 +71,13 @@ async function transferDevice(bridge: Bridge) {
 
   const source = await askForDevice('Transfer from which phone?', sources);
   const target = await askForDevice('To which phone?', listTargets(source));
-  const message = 'Move all its jobs, images and videos?';
+  const message = 'Move all its jobs, images and videos, and unpair the old phone?';
   if (!(await getAnswer(confirm({ message, initialValue: false })))) return;
 
   await bridge.transferDevice(source.id, target.id);
   printEvent(`Transferred everything from ${source.name} to ${target.name}`);
+  // While it stayed paired, the source would show its transferred jobs as queued indefinitely.
+  if (source.isPaired) await bridge.removeDevice(source.id, { purge: false });
 }
 
 function askForDevice(question: string, devices: Device[]): Promise<Device> {
