@@ -12,6 +12,7 @@ import {
 type Rule = [filePath: string, query: string | RegExp, expected: string[]];
 
 const APP_DELEGATE = 'ios/Nearbrush/AppDelegate.swift';
+const SCENE_DELEGATE = 'ios/Nearbrush/SceneDelegate.swift';
 const PRIVACY_MANIFEST = 'ios/Nearbrush/PrivacyInfo.xcprivacy';
 const MAIN_ACTIVITY = 'android/app/src/main/java/app/nearbrush/MainActivity.kt';
 const EXTRACTION_RULES = 'android/app/src/main/res/xml/data_extraction_rules.xml';
@@ -61,8 +62,8 @@ export const PROJECT_RULES: Record<string, Rule[]> = {
   ],
   'app-switcher cover': [
     [
-      APP_DELEGATE,
-      /func applicationWillResignActive(?:(?!func )[^])*addSubview\((\w+)\)/g,
+      SCENE_DELEGATE,
+      /func sceneWillResignActive(?:(?!func )[^])*addSubview\((\w+)\)/g,
       ['coverView'],
     ],
     [MAIN_ACTIVITY, /^ +(hideContentFromAppSwitcher)\(\)$/gm, ['hideContentFromAppSwitcher']],
