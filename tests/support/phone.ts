@@ -48,7 +48,11 @@ export async function startPairedPhone(hostOptions?) {
 export const getActiveHost = (phone) =>
   phone.stores.hosts.listRecords().find(({ isActive }) => isActive);
 export const getActiveConnection = (phone) => getConnection(phone.stores, getActiveHost(phone).id);
-export const listJobs = (phone) => phone.stores.jobs.listRecords();
+/** In the order of the queue, after any jobs that the host refused. */
+export const listJobs = (phone) =>
+  phone.stores.jobs
+    .listRecords()
+    .sort((left, right) => (left.sequence ?? 0) - (right.sequence ?? 0));
 export const listJobStates = (phone) => listJobs(phone).map(({ state }) => state);
 export const listAssets = (phone) => phone.stores.assets.listRecords();
 export const listMediaFiles = (phone) => readdirSync(getFilePath(phone.app, 'media'));

@@ -18,21 +18,31 @@ import {
   submitJobs,
   tapSubmit,
 } from '../../support/phone';
+import { interceptRequests } from '../../support/phoneFaults';
 
 const KILL_COUNT = Number(process.env.BRIDGE_KILL_COUNT ?? 2);
 const TIMEOUT_MS = 60_000 + KILL_COUNT * 30_000;
 const VARIATION_COUNT = 4;
-const MAX_KILL_DELAY_MS = 600;
-
-/** Spreads the kills over the upload, the enqueue requests, the runs and the downloads. */
-const getKillDelayMs = (killIndex) => MAX_KILL_DELAY_MS * ((killIndex + 0.5) / KILL_COUNT) ** 2;
+// A refused enqueue, the media list and the upload, then an enqueue and two downloads for each job.
+const REQUEST_COUNT = 3 + 3 * VARIATION_COUNT;
+const KILL_DELAYS_MS = [0, 10, 50];
 
 /** Kills the bridge while the phone submits and polls, and taps Submit again if it failed. */
-async function submitAcrossKill(phone, bridge, draftChanges, killDelayMs) {
+async function submitAcrossKill(phone, bridge, draftChanges, killIndex) {
   let isKilled = false;
-  void sleep(killDelayMs)
-    .then(() => bridge.stop('SIGKILL'))
-    .then(() => (isKilled = true));
+  // The kills are spread over the requests of a batch, whatever the speed of the machine.
+  let requestCountUntilKill = Math.round(((killIndex + 0.5) / KILL_COUNT) * (REQUEST_COUNT - 1));
+
+  async function killBridge() {
+    await sleep(KILL_DELAYS_MS[killIndex % KILL_DELAYS_MS.length]);
+    await bridge.stop('SIGKILL');
+    isKilled = true;
+  }
+
+  interceptRequests(phone, /jobs|media/, (proceed, request) => {
+    if (requestCountUntilKill-- === 0) void killBridge();
+    return proceed(request);
+  });
   const outcomes = Promise.allSettled([submitJobs(phone, draftChanges)]);
   while (!isKilled) await phone.app.poller.refreshHosts();
   const [{ status }] = await outcomes;
@@ -62,7 +72,7 @@ it(
         seed: 0,
         variationCount: VARIATION_COUNT,
       };
-      await submitAcrossKill(phone, bridge, edit, getKillDelayMs(killIndex));
+      await submitAcrossKill(phone, bridge, edit, killIndex);
       for (let seed = 0; seed < VARIATION_COUNT; seed += 1) {
         expectedAssets.push({ parentAssetId: id, settings: { prompt, seed } });
       }

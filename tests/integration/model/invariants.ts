@@ -2,8 +2,7 @@ import { isFinalState } from '@nearbrush/protocol';
 import { expect } from 'vitest';
 
 import { listAssetUris } from '../../../apps/mobile/src/services/mediaFiles';
-import { listHostJobs } from '../../../apps/mobile/src/stores/jobs';
-import { hashOriginal, listAssets, listMediaFiles } from '../../support/phone';
+import { hashOriginal, listAssets, listJobs, listMediaFiles } from '../../support/phone';
 
 /** Each Submit has its own prompt, and its variations have the seeds 0, 1 and 2. */
 const formatVariation = ({ prompt, seed }) => `${prompt}, seed ${seed}`;
@@ -91,9 +90,8 @@ function expectResultsIntact({ phone, model }, host) {
 
 function expectPhoneConverged({ phone, model }, host) {
   const isHidden = (id) => model.hiddenJobIds.has(id) && !phone.stores.jobs.getRecord(id);
-  const phoneJobs = listHostJobs(phone.stores, host.id)
-    .filter(({ remoteId }) => remoteId)
-    .sort((left, right) => left.sequence - right.sequence)
+  const phoneJobs = listJobs(phone)
+    .filter(({ hostId, remoteId }) => hostId === host.id && remoteId)
     .map(({ id, state }) => ({ id, state }));
   expect(phoneJobs, 'jobs on the phone').toEqual(host.listJobs().filter(({ id }) => !isHidden(id)));
   const deletedMedia = host.listMedia().filter(({ assetId }) => isDeleted(phone, assetId));
