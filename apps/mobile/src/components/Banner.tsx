@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { getErrorText } from '../i18n/errorText';
 import { LAYOUT, RADII, SPACING, type Tone, TONES, useColors } from '../theme/theme';
 import { type Action, TextButton } from './Button';
@@ -25,11 +25,7 @@ interface BannerProps {
 
 export function Banner({ tone, title, detail, icon = DEFAULT_ICONS[tone], action }: BannerProps) {
   const { foreground, background } = TONES[tone];
-  // VoiceOver has no live regions, so the banner announces itself.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
+  useAnnouncement(title);
   return (
     <View
       role="alert"

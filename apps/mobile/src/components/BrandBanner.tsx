@@ -37,7 +37,7 @@ export function BrandBanner() {
           fill={BRAND_COLORS.nearHills}
         />
       </Svg>
-      <View style={LAYOUT.tightRow}>
+      <View style={[LAYOUT.tightRow, styles.label]}>
         <Icon name="brush-variant" color="onScrim" />
         <Text variant="heading" color="onScrim" allowFontScaling={false}>
           {t('common.appName')}
@@ -48,10 +48,11 @@ export function BrandBanner() {
 }
 
 const styles = StyleSheet.create({
+  // Yoga would resolve the drawing's percentage size inside any padding of the banner itself.
+  label: { padding: SPACING.card },
   banner: {
     height: 100,
     marginTop: 4,
-    padding: SPACING.card,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: RADII.card,

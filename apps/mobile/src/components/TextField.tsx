@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADII, SIZES, SPACING, TYPOGRAPHY, useColors } from '../theme/theme';
 import { Section } from './Section';
 import { Caption } from './Text';
@@ -51,6 +52,7 @@ export function TextField(props: TextFieldProps) {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   return message ? (
     <Caption role="alert" color="danger">
       {message}

@@ -47,14 +47,8 @@ export function Thumbnail({
   );
 }
 
-interface FileImageProps extends Omit<ImageProps, 'source'> {
-  uri: string;
-  /** A documented Android prop of `Image` that its TypeScript declaration omits. */
-  resizeMultiplier?: number;
-}
-
 /** Fills its parent. `resizeMethod` makes Android decode a large file at the displayed size. */
-export function FileImage({ uri, ...props }: FileImageProps) {
+export function FileImage({ uri, ...props }: { uri: string } & Omit<ImageProps, 'source'>) {
   return (
     <Image
       key={uri}

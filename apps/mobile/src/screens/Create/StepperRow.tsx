@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Row';
@@ -25,6 +25,11 @@ export function StepperRow({
   formatValue,
   onChange,
 }: StepperRowProps) {
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+  }
+
   return (
     <Row
       title={title}
@@ -37,10 +42,9 @@ export function StepperRow({
             background="primarySoft"
             accessibilityLabel={t('common.decrease', { label: title })}
             isDisabled={value <= minimum}
-            onPress={() => onChange(value - 1)}
+            onPress={() => changeValue(value - 1)}
           />
           <Text
-            aria-live="polite"
             variant="heading"
             align="center"
             maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
@@ -54,7 +58,7 @@ export function StepperRow({
             background="primarySoft"
             accessibilityLabel={t('common.increase', { label: title })}
             isDisabled={value >= maximum}
-            onPress={() => onChange(value + 1)}
+            onPress={() => changeValue(value + 1)}
           />
         </View>
       }

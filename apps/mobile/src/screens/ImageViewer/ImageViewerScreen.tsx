@@ -8,31 +8,24 @@ import { useFileUri } from '../../hooks/useFileUri';
 import { useAsset } from '../../hooks/useStores';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import type { Asset } from '../../stores/records';
 import { LAYOUT, SPACING, useColors } from '../../theme/theme';
 import { fitSize, getAssetTitle } from '../../utils/assets';
 
 const MAX_ZOOM_SCALE = 8;
-// Android decodes at this multiple of the displayed size: sharp when zoomed, and within its bitmap limit.
-const DECODE_SCALE = 2;
+// A larger bitmap can exceed the size that Android's canvas draws.
+const MAX_DECODED_SIDE_PX = 4096;
 
 export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewer'>) {
   const asset = useAsset(route.params.assetId);
   const uri = useFileUri(asset?.type === 'image' ? asset.localUri : undefined, asset?.thumbnailUri);
-  const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   return (
     <View style={[LAYOUT.fill, styles.viewer, { backgroundColor: useColors().mediaBackground }]}>
       <StatusBar barStyle="light-content" />
       {asset && uri && (
         <ResumableZoom maxScale={MAX_ZOOM_SCALE}>
-          <View
-            accessible
-            role="img"
-            aria-label={getAssetTitle(asset)}
-            style={fitSize(asset, window)}
-          >
-            <FileImage uri={uri} resizeMultiplier={DECODE_SCALE} />
-          </View>
+          <DetailedImage asset={asset} uri={uri} />
         </ResumableZoom>
       )}
       <View style={[styles.closeButton, { top: insets.top + SPACING.small }]}>
@@ -43,6 +36,33 @@ export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewe
           accessibilityLabel={t('common.close')}
           onPress={navigation.goBack}
         />
+      </View>
+    </View>
+  );
+}
+
+/** A phone decodes an image at its layout size, so this one is laid out large and scaled down. */
+function DetailedImage({ asset, uri }: { asset: Asset; uri: string }) {
+  const window = useWindowDimensions();
+  const { width, height } = fitSize(asset, window);
+  const sidePx = Math.max(asset.width, asset.height);
+  const displayedSidePx = Math.max(width, height) * window.scale;
+  const layoutScale = Math.max(1, Math.min(sidePx, MAX_DECODED_SIDE_PX) / displayedSidePx);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={getAssetTitle(asset)}
+      style={[LAYOUT.center, { width, height }]}
+    >
+      <View
+        style={{
+          width: width * layoutScale,
+          height: height * layoutScale,
+          transform: [{ scale: 1 / layoutScale }],
+        }}
+      >
+        <FileImage uri={uri} resizeMethod={sidePx > MAX_DECODED_SIDE_PX ? 'resize' : 'none'} />
       </View>
     </View>
   );
