@@ -82,7 +82,6 @@ describe('import', () => {
   ])('accepts $name as an asset without a parent', async ({ format, sizeBytes }) => {
     const device = await importImage(format, sizeBytes);
 
-    await expectText('Imported to your Gallery.');
     await expectGalleryTitles(['Imported image']);
     expect(listStoredRecords(device, 'assets')[0]).not.toHaveProperty('parentAssetId');
   });

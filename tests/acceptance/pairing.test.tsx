@@ -1,4 +1,4 @@
-import { describe, expect, it, jest } from '@jest/globals';
+import { describe, expect, it } from '@jest/globals';
 import { formatSecurityCode } from '@nearbrush/protocol';
 import { screen } from '@testing-library/react-native';
 import { once } from 'node:events';
@@ -35,11 +35,14 @@ async function pairManually({ pin, hardware } = {}) {
   return phone;
 }
 
-/** Replaces the certificate lookup with one that records its URL, and opens no connection. */
-function failLookups(device, code) {
-  return jest
-    .spyOn(device.deviceServices.transport, 'fetchCertificateSha256')
-    .mockRejectedValue(Object.assign(new Error('Injected transport failure'), { code }));
+/** Replaces the certificate lookup with one that records its URL, and times out without connecting. */
+function failLookups(interceptors) {
+  const urls = [];
+  interceptors.fetchCertificateSha256 = async (_proceed, url) => {
+    urls.push(url);
+    throw Object.assign(new Error('Injected timeout'), { code: 'timeout' });
+  };
+  return urls;
 }
 
 describe('manual pairing', () => {
@@ -89,8 +92,8 @@ describe('manual pairing', () => {
   });
 
   it('suggests checking the network when the connection times out', async () => {
-    const { host, device } = await openManualPairing();
-    failLookups(device, 'timeout');
+    const { host, interceptors } = await openManualPairing();
+    failLookups(interceptors);
 
     await enterAddress(host);
 
@@ -117,24 +120,24 @@ describe('address field', () => {
     ['HTTPS://192.168.1.20:47810/ ', '192.168.1.20', '47810'],
     ['Studio-PC.local', 'studio-pc.local', '47810'],
   ])('splits "%s" into %s and port %s', async (text, hostname, port) => {
-    const { device } = await openManualPairing();
-    const lookup = failLookups(device, 'timeout');
+    const { interceptors } = await openManualPairing();
+    const lookupUrls = failLookups(interceptors);
 
     await fillField('Address', text);
 
     expect(screen.getByLabelText('Address')).toHaveDisplayValue(hostname);
     expect(screen.getByLabelText('Port')).toHaveDisplayValue(port);
-    expect(lookup.mock.calls.map(([url]) => url)).toEqual([`https://${hostname}:${port}`]);
+    expect(lookupUrls).toEqual([`https://${hostname}:${port}`]);
   });
 
   it('refuses an address outside the local network without connecting', async () => {
-    const { device } = await openManualPairing();
-    const lookup = failLookups(device, 'timeout');
+    const { interceptors } = await openManualPairing();
+    const lookupUrls = failLookups(interceptors);
 
     await fillField('Address', 'bridge.example');
 
     await expectText(/^This address is outside your own network/);
-    expect(lookup).not.toHaveBeenCalled();
+    expect(lookupUrls).toEqual([]);
   });
 });
 
@@ -168,6 +171,12 @@ describe('scanning', () => {
 });
 
 describe('hardware', () => {
+  it('marks Linux, AMD and Intel in the requirements before pairing', async () => {
+    await renderApp({ isPaired: false });
+
+    expect(screen.root).toHaveTextContent(/Linux.*Unofficial.*AMD and Intel GPUs.*Unsupported/);
+  });
+
   it.each([
     ['Less than 12 GB of VRAM', { vramGb: 8 }],
     ['Linux support is unofficial', { os: 'linux' }],

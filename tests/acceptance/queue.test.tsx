@@ -1,7 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { launchApp, renderApp, waitUntilIdle } from '../support/renderApp';
+import { renderApp, waitUntilIdle } from '../support/renderApp';
 import {
   expectGalleryTitles,
   expectRowText,
@@ -52,12 +52,12 @@ describe('queueing', () => {
   });
 
   it('shows jobs that finished while the app was closed (acceptance check 6)', async () => {
-    const { host, device } = await openQueue([FOX, OWL, ELK]);
+    const { host, killApp, launchApp } = await openQueue([FOX, OWL, ELK]);
 
-    await screen.unmountAsync();
+    await killApp();
     host.resume();
     await waitUntilIdle(host);
-    await launchApp(device);
+    await launchApp();
 
     await selectTab('Queue');
     await expectText(/^Done in/, 3);

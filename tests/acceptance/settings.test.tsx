@@ -1,12 +1,12 @@
 import { describe, expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
 
-import { launchApp, listStoredRecords, renderApp, startHost } from '../support/renderApp';
+import { listStoredRecords, renderApp, startHost } from '../support/renderApp';
 import {
   expectGalleryTitles,
   expectRowText,
   expectText,
   fillField,
+  findControl,
   pressButton,
   scanCode,
   selectOption,
@@ -24,13 +24,17 @@ async function openSetting(name, options) {
 }
 
 describe('hosts', () => {
+  async function saveHost() {
+    await pressButton('Save');
+    await findControl('button', 'Save', { disabled: true, busy: false });
+  }
+
   it('renames a host', async () => {
     await openSetting('Studio PC');
 
     await fillField('Name', 'Attic PC');
-    await pressButton('Save');
+    await saveHost();
 
-    await expectText('Host saved.');
     await pressButton('Back');
     await expectRowText('Attic PC', 'Active');
   });
@@ -40,9 +44,8 @@ describe('hosts', () => {
     const baseUrl = `https://localhost:${host.port}`;
 
     await fillField('Address', baseUrl);
-    await pressButton('Save');
+    await saveHost();
 
-    await expectText('Host saved.');
     expect(listStoredRecords(device, 'hosts')).toMatchObject([{ baseUrl }]);
   });
 
@@ -100,12 +103,12 @@ describe('hosts', () => {
 
 describe('preferences', () => {
   it('keeps the chosen polling interval after a restart', async () => {
-    const { device } = await openSetting('Refresh queue');
+    const { killApp, launchApp } = await openSetting('Refresh queue');
 
     await selectOption('10 s');
 
-    await screen.unmountAsync();
-    await launchApp(device);
+    await killApp();
+    await launchApp();
     await selectTab('Settings');
     await expectRowText('Refresh queue', 'Every 10 s');
   });
@@ -123,7 +126,7 @@ describe('data', () => {
 
     await pressButton('Clear cache');
 
-    await expectText('Freed 1 MB.');
+    await expectRowText('Clear local cache', '0 MB');
     await selectTab('Gallery');
     await expectRowText(FOX.prompt, 'On Studio PC');
     await pressButton(FOX.prompt);

@@ -7,10 +7,11 @@ import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { startPreview } from '../../dev/preview/preview';
 import { launchBrowser, openPhone } from '../support/browser';
 import {
+  ACTION_TIMEOUT_MS,
   getButton,
   openResult,
   pairWithHost,
-  pollUntil,
+  expectPolled,
   selectTab,
   submitPrompt,
   swipeLeft,
@@ -36,6 +37,7 @@ beforeAll(async () => {
 /** Fails the test on any console error or external request. */
 async function pairNewPhone() {
   const phone = await openPhone(browser, preview);
+  phone.context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   onTestFinished(async () => {
     preview.fakeHost.resume();
     await phone.context.close();
@@ -73,12 +75,12 @@ it('finishes 11 of 12 jobs while the page is closed, after a swipe stops one', a
 
   await page.close();
   fakeHost.resume();
-  await pollUntil(fakeHost.bridge.hasUnfinishedJobs).toBe(false);
+  await expectPolled(fakeHost.bridge.hasUnfinishedJobs).toBe(false);
   const reopenedPage = await openPage();
   await selectTab(reopenedPage, 'Gallery');
 
   const cells = getButton(reopenedPage, prompt);
-  await pollUntil(() => countLoadedPictures(cells)).toBe(11);
+  await expectPolled(() => countLoadedPictures(cells)).toBe(11);
   expect(await cells.count()).toBe(11);
 });
 
@@ -104,7 +106,7 @@ it('takes a photo through edits, the tree, a video, an upscale and an export', a
     await openResult(page, prompt);
   }
   await getButton(page, 'View tree').click();
-  await pollUntil(() => getButton(page, /^(Imported|Add a)/).allInnerTexts()).toEqual(
+  await expectPolled(() => getButton(page, /^(Imported|Add a)/).allInnerTexts()).toEqual(
     ['Imported image', 'Add a pale moon', 'Add a pale red moon', 'Add a red moon sun'].map((text) =>
       expect.stringContaining(text),
     ),
@@ -116,7 +118,7 @@ it('takes a photo through edits, the tree, a video, an upscale and an export', a
   await submitPrompt(page, 'Clouds drift');
   await openResult(page, 'Clouds drift');
   const readCurrentTime = () => page.locator('video').evaluate((video) => video.currentTime);
-  await pollUntil(readCurrentTime).toBeGreaterThan(0.3);
+  await expectPolled(readCurrentTime).toBeGreaterThan(0.3);
 
   await getButton(page, 'Animated from “Add a red sun”').click();
   await getButton(page, 'Upscale 2×').click();
@@ -138,7 +140,7 @@ it('swipes from an asset to the next one', async () => {
   await importSample(page, 'Lake at dawn');
   await importSample(page, 'Snow peaks');
   const cells = getButton(page, 'Imported image');
-  await pollUntil(() => cells.count()).toBe(2);
+  await expectPolled(() => cells.count()).toBe(2);
   await cells.first().click();
 
   await swipeLeft(getButton(page, 'View full screen'));

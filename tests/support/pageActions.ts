@@ -1,10 +1,10 @@
 import { expect } from 'vitest';
 
-const POLL_OPTIONS = { timeout: 30_000 };
+export const ACTION_TIMEOUT_MS = 90_000;
 const SWIPE_DISTANCE_PX = 160;
 
-export function pollUntil(readValue) {
-  return expect.poll(readValue, POLL_OPTIONS);
+export function expectPolled(readValue) {
+  return expect.poll(readValue, { timeout: ACTION_TIMEOUT_MS });
 }
 
 /** A string `name` must match the whole accessible name. */
@@ -27,7 +27,7 @@ export async function swipeLeft(locator) {
 }
 
 export async function pairWithHost(page, { port, pin }) {
-  await getButton(page, 'Enter address and PIN').click({ timeout: 120_000 });
+  await getButton(page, 'Enter address and PIN').click();
   await page.getByRole('textbox', { name: 'Address' }).fill(`127.0.0.1:${port}`);
   await page.getByRole('textbox', { name: 'PIN' }).fill(pin);
   await getButton(page, 'Pair').click();

@@ -1,26 +1,29 @@
 import { afterEach, expect } from '@jest/globals';
 import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { App } from '../../apps/mobile/src/App';
-import { createAppContext } from '../../apps/mobile/src/services/context';
 import { importFromLibrary } from '../../apps/mobile/src/services/imageImport';
 import { pairHost } from '../../apps/mobile/src/services/pairing';
-import { loadLibrary } from '../../apps/mobile/src/services/startup';
 import { submitDraft } from '../../apps/mobile/src/services/submission';
 import { editDraft } from '../../apps/mobile/src/stores/drafts';
 import { updatePreferences } from '../../apps/mobile/src/stores/preferences';
 import { filterAssets } from '../../apps/mobile/src/utils/assets';
-import { createFakeDevice } from '../../dev/fake-device/fakeDevice';
 import { startFakeHost } from '../../dev/fake-host/fakeHost';
+import { createPhone } from './phoneRuntime';
 
 // React captures a stack for each element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
+// The preset wraps Date.now in a mock, which would record each of the scheduler's calls.
+performance.now = Date.now;
+// The preset's fontScale is 2, which selects the layouts for large text.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 const openResources = [];
 
 afterEach(async () => {
   await cleanupAsync();
-  for (const resource of openResources.splice(0)) await resource.close();
+  for (const resource of openResources.splice(0).reverse()) await resource.close();
 });
 
 export function closeAfterTest(resource) {
@@ -47,17 +50,27 @@ export async function renderApp({
   ...hostOptions
 } = {}) {
   const host = await startHost(hostOptions);
-  const device = closeAfterTest(createFakeDevice());
-  if (isPaused) host.pause();
-  if (isPaired) await seedPhone(device, host, { isPaused, pollIntervalSec, photo, drafts });
-  if (isOffline) await host.setConnectionFault('refuse');
-  await launchApp(device);
-  return { host, device };
-}
+  const phone = closeAfterTest(await createPhone());
+  const { device, interceptors } = phone;
 
-export async function launchApp(device) {
-  render(<App deviceServices={device.deviceServices} />);
-  await screen.findAllByRole('heading');
+  async function launchApp() {
+    await phone.launchApp();
+    // The phone's wrapped file store is asynchronous, and rendering needs getFileUri at once.
+    const { fileStore } = device.deviceServices;
+    render(<App deviceServices={{ ...phone.app.device, fileStore }} />);
+    await screen.findAllByRole('heading');
+  }
+
+  async function killApp() {
+    await screen.unmountAsync();
+    await phone.killApp();
+  }
+
+  if (isPaused) host.pause();
+  if (isPaired) await seedPhone(phone, host, { isPaused, pollIntervalSec, photo, drafts });
+  if (isOffline) await host.setConnectionFault('refuse');
+  await launchApp();
+  return { host, device, interceptors, launchApp, killApp };
 }
 
 export async function waitUntilIdle(host) {
@@ -68,10 +81,8 @@ export function listStoredRecords(device, storeName) {
   return Object.values(device.getStoredEntries()[storeName]).map((text) => JSON.parse(text).record);
 }
 
-async function seedPhone(device, host, { isPaused, pollIntervalSec, photo, drafts }) {
-  const app = createAppContext(device.deviceServices);
+async function seedPhone({ app, device }, host, { isPaused, pollIntervalSec, photo, drafts }) {
   const { stores, poller, downloader } = app;
-  await loadLibrary(app);
   updatePreferences(stores, { pollIntervalSec });
   const hostId = await pairHost(app, host, host.pin);
 
@@ -87,8 +98,6 @@ async function seedPhone(device, host, { isPaused, pollIntervalSec, photo, draft
     await poller.pollHost(hostId);
   }
 
-  // No request or write of this context may still be in flight when the app launches.
-  await poller.pollHost(hostId);
   await downloader.downloadMissingFiles();
   stores.drafts.clearRecords();
   await stores.flushWrites();
