@@ -63,12 +63,13 @@ function countLoadedPictures(cells) {
 it('finishes 11 of 12 jobs while the page is closed, after a swipe stops one', async () => {
   const { fakeHost } = preview;
   const prompt = 'A lighthouse at dusk';
-  const { page, openPage } = await pairNewPhone();
+  const { page, openPage, device } = await pairNewPhone();
   fakeHost.pause();
 
   await getButton(page, 'Increase Variations').click({ clickCount: 11 });
   await submitPrompt(page, prompt);
-  await page.getByText(/^12 jobs/).waitFor();
+  await expectPolled(() => Object.keys(device.getStoredEntries().jobs)).toHaveLength(12);
+  await expectPolled(() => page.getByText(/^Sending/).count()).toBe(0);
   await swipeLeft(getButton(page, /Queued/).first());
   await getButton(page, 'Stop').first().click();
   await page.getByText(/^11 jobs/).waitFor();
