@@ -5,19 +5,23 @@ import { createFakeDevice, type FakeDevice } from '../fake-device/fakeDevice';
 import { startFakeHost } from '../fake-host/fakeHost';
 import { createPreviewApi } from './api';
 import { DEFAULT_HOST_SETTINGS, HARDWARE_PRESETS } from './hostSettings';
-import { viteConfig } from './viteConfig';
+import { createViteConfig } from './viteConfig';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
 export interface PreviewOptions {
-  /** Holds the fake host's state, each phone's data and Vite's cache. */
+  /** Holds the fake host's state and each phone's data. */
   dataDirectory: string;
+  /** Holds the dependencies that Vite has bundled. Defaults to a directory in `dataDirectory`. */
+  cacheDirectory?: string;
   /** For both ports, a free one replaces one that is absent or in use. */
   port?: number;
   hostPort?: number;
   stepIntervalMs?: number;
   /** Reloads the page when a source file changes. */
   watchFiles?: boolean;
+  /** Uses the production builds of React and the libraries, for timing. */
+  isProduction?: boolean;
 }
 
 export type Preview = Awaited<ReturnType<typeof startPreview>>;
@@ -38,7 +42,7 @@ async function startPreviewHost({ dataDirectory, hostPort = 0, stepIntervalMs }:
 }
 
 export async function startPreview(options: PreviewOptions) {
-  const { dataDirectory, port = 0, watchFiles = false } = options;
+  const { dataDirectory, port = 0, watchFiles = false, isProduction = false } = options;
   const devices = new Map<string, FakeDevice>();
 
   function getDevice(phoneId: string) {
@@ -54,8 +58,8 @@ export async function startPreview(options: PreviewOptions) {
   await api.ready();
 
   const vite = await createServer(
-    mergeConfig(viteConfig, {
-      cacheDir: join(dataDirectory, 'vite'),
+    mergeConfig(createViteConfig(isProduction), {
+      cacheDir: options.cacheDirectory ?? join(dataDirectory, 'vite'),
       server: { host: LOOPBACK_ADDRESS, port, cors: false, hmr: watchFiles },
       plugins: [
         {

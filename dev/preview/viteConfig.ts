@@ -6,12 +6,6 @@ import type { InlineConfig } from 'vite';
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const APP_FILES = /\/apps\/mobile\/src\/.*\.tsx?$/;
 const LIBRARY_FILES = /\/react-native-(reanimated|worklets|gesture-handler|zoom-toolkit)\/.*\.js$/;
-const CONSTANTS = {
-  global: 'globalThis',
-  __DEV__: 'true',
-  // Under Vitest it would be "test", which turns off the libraries' gestures and animations.
-  'process.env.NODE_ENV': '"development"',
-};
 
 /** Without this transform, Reanimated cannot see a worklet's dependencies and animations freeze. */
 function createWorkletsPlugin(id: RegExp) {
@@ -31,23 +25,31 @@ function createWorkletsPlugin(id: RegExp) {
   return { name: 'worklets', transform: { filter, handler: transformWorklets } };
 }
 
-export const viteConfig: InlineConfig = {
-  configFile: false,
-  root: fileURLToPath(new URL('page', import.meta.url)),
-  appType: 'mpa',
-  logLevel: 'warn',
-  clearScreen: false,
-  define: CONSTANTS,
-  oxc: { jsx: { runtime: 'automatic' } },
-  resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
-  plugins: [createWorkletsPlugin(APP_FILES)],
-  optimizeDeps: {
-    // The dependency scan does not see the imports that the JSX transform adds.
-    include: ['react/jsx-dev-runtime'],
-    rolldownOptions: {
-      resolve: { extensions: EXTENSIONS },
-      transform: { define: CONSTANTS },
-      plugins: [createWorkletsPlugin(LIBRARY_FILES)],
+export function createViteConfig(isProduction: boolean): InlineConfig {
+  const constants = {
+    global: 'globalThis',
+    __DEV__: String(!isProduction),
+    // Under Vitest it would be "test", which turns off the libraries' gestures and animations.
+    'process.env.NODE_ENV': isProduction ? '"production"' : '"development"',
+  };
+  return {
+    configFile: false,
+    root: fileURLToPath(new URL('page', import.meta.url)),
+    appType: 'mpa',
+    logLevel: 'warn',
+    clearScreen: false,
+    define: constants,
+    oxc: { jsx: { runtime: 'automatic', development: !isProduction } },
+    resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
+    plugins: [createWorkletsPlugin(APP_FILES)],
+    optimizeDeps: {
+      // The dependency scan does not see the imports that the JSX transform adds.
+      include: [isProduction ? 'react/jsx-runtime' : 'react/jsx-dev-runtime'],
+      rolldownOptions: {
+        resolve: { extensions: EXTENSIONS },
+        transform: { define: constants },
+        plugins: [createWorkletsPlugin(LIBRARY_FILES)],
+      },
     },
-  },
-};
+  };
+}
