@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
@@ -44,6 +45,18 @@ describe('Delete', () => {
     await deleteAsset(phone, asset);
 
     expectErased({ phone, host });
+  });
+
+  it('polls between the batches of a large deletion, and sends them all', async () => {
+    const { phone, asset } = await startWithAsset();
+    const assetIds = Array.from({ length: 101 }, () => randomUUID());
+    phone.stores.assets.saveRecords(assetIds.map((id) => ({ ...asset, id })));
+
+    await deleteAssets(phone.app, assetIds);
+    await phone.waitUntilIdle();
+
+    const methods = listRequests(phone, /^DELETE|queue/).map((request) => request.split(' ')[0]);
+    expect(methods.slice(-102)).toEqual([...Array(100).fill('DELETE'), 'GET', 'DELETE']);
   });
 
   it('keeps the lineage through the deleted asset', async () => {

@@ -34,6 +34,8 @@ export function RootNavigator() {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >
       <Stack.Navigator
+        // A list in a detached screen can measure its cells as 0 px high, and then mounts them all.
+        detachInactiveScreens={false}
         initialRouteName={getPreferences(stores).hasPaired ? 'Main' : 'PairHost'}
         screenOptions={{
           headerShown: false,

@@ -1,11 +1,6 @@
-import type { RemoteJob } from '@nearbrush/protocol';
-
-import { getFailureState } from '../stores/connections';
 import type { Draft, Job, Tombstone } from '../stores/records';
 import type { Stores } from '../stores/stores';
-import { ignoreErrorCode } from '../utils/appError';
-import type { AppContext, CoreContext } from './context';
-import { createHostClient } from './hostClient';
+import type { AppContext } from './context';
 import { deleteFiles, listAssetUris } from './mediaFiles';
 
 /** Deletes assets on the phone now, and on each paired host at its next successful poll. */
@@ -70,53 +65,4 @@ export function applyTombstones(stores: Stores, ids: string[]) {
       deleted: true,
     })),
   );
-}
-
-/** Schedules the deletion again for each job or input that the host lists despite a tombstone. */
-export function reopenTombstones(stores: Stores, hostId: string, remoteJobs: RemoteJob[]) {
-  stores.tombstones.saveRecords(
-    remoteJobs
-      .flatMap(({ id, source, reference }) => [id, source?.assetId, reference?.assetId])
-      .flatMap((id) => stores.tombstones.getRecord(id) ?? [])
-      .filter(({ pendingHostIds }) => !pendingHostIds.includes(hostId))
-      .map((tombstone) => ({
-        ...tombstone,
-        pendingHostIds: [...tombstone.pendingHostIds, hostId],
-      })),
-  );
-}
-
-export function listPendingTombstones(stores: Stores, hostId: string): Tombstone[] {
-  return stores.tombstones
-    .listRecords()
-    .filter(({ pendingHostIds }) => pendingHostIds.includes(hostId));
-}
-
-/** Rejects on a connection failure. A deletion that the host refuses stays pending. */
-export async function sendPendingDeletions(context: CoreContext, hostId: string) {
-  const { stores } = context;
-  // An upload in flight would restore the file after its deletion.
-  const uploadableIds = stores.session
-    .getState()
-    .pendingJobs.flatMap((job) => [job.sourceAssetId, job.referenceAssetId]);
-  const tombstones = listPendingTombstones(stores, hostId).filter(
-    ({ id }) => !uploadableIds.includes(id),
-  );
-  // The tombstones are stored before the host acts on them, unless the disk is full.
-  await stores.flushWrites().catch(() => undefined);
-
-  for (const tombstone of tombstones) {
-    try {
-      await createHostClient(context, hostId)
-        .deleteResource(tombstone)
-        .catch(ignoreErrorCode('not_found'));
-    } catch (error) {
-      if (getFailureState(error)) throw error;
-      continue;
-    }
-    const { pendingHostIds } = stores.tombstones.getRecord(tombstone.id) ?? tombstone;
-    stores.tombstones.updateRecord(tombstone.id, {
-      pendingHostIds: pendingHostIds.filter((id) => id !== hostId),
-    });
-  }
 }

@@ -4,9 +4,10 @@ import { getPreferences } from '../stores/preferences';
 import type { Host } from '../stores/records';
 import { coalesceCalls } from '../utils/coalesceCalls';
 import type { CoreContext } from './context';
-import { listPendingTombstones, sendPendingDeletions } from './deletion';
+import { listPendingTombstones, sendPendingDeletions } from './hostDeletion';
 import { listMissingFiles } from './download';
 import type { Downloader } from './downloader';
+import { createHostClient } from './hostClient';
 import { relocateHost } from './hostDiscovery';
 import { waitUntilForeground, waitUntilLibraryLoaded } from './lifecycle';
 import { isSamePairing, reconcileHost } from './reconciliation';
@@ -54,6 +55,7 @@ export function createPoller(context: CoreContext, downloader: Downloader) {
 
   async function runPoll(hostId: string) {
     clearTimeout(timers.get(hostId));
+    void probeDuringLaunch(hostId);
     await waitUntilLibraryLoaded(context);
     await waitUntilForeground(context);
     const host = stores.hosts.getRecord(hostId);
@@ -61,13 +63,25 @@ export function createPoller(context: CoreContext, downloader: Downloader) {
     try {
       await reconcileAtAnyAddress(host);
       void downloader.downloadMissingFiles();
-      await sendPendingDeletions(context, hostId);
+      const { hasMore } = await sendPendingDeletions(context, hostId);
+      if (hasMore) void pollHost(hostId);
     } catch (error) {
       reportFailure(host, error);
     }
     // Repeats any write that a full disk refused. The session store reports the outcome.
     await stores.flushWrites().catch(() => undefined);
     scheduleNextPoll(hostId);
+  }
+
+  /** Enables Submit while a large library loads. The poll that follows reports any failure. */
+  async function probeDuringLaunch(hostId: string) {
+    if (stores.session.getState().isLibraryLoaded) return;
+    const status = await createHostClient(context, hostId)
+      .getStatus()
+      .catch(() => undefined);
+    if (status && getConnection(stores, hostId).state === 'connecting') {
+      updateConnection(stores, hostId, { state: 'online' });
+    }
   }
 
   async function reconcileAtAnyAddress(host: Host) {

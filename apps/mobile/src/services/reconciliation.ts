@@ -5,7 +5,7 @@ import { failJob, listUnfinishedJobs } from '../stores/jobs';
 import type { Host, Job } from '../stores/records';
 import { ignoreErrorCode } from '../utils/appError';
 import type { CoreContext } from './context';
-import { reopenTombstones } from './deletion';
+import { reopenTombstones } from './hostDeletion';
 import { createHostClient } from './hostClient';
 import { notifyFinishedJobs } from './notifications';
 import { applyQueuePage } from './queuePage';
