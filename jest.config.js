@@ -21,6 +21,8 @@ export default {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/tests'],
   testMatch: ['**/*.test.tsx'],
+  // The default leaves one core idle, which doubles the time on two cores.
+  maxWorkers: '100%',
   // On a cold cache, the first test also transforms the modules that React Native loads lazily.
   testTimeout: 120_000,
   resolver: 'react-native-reanimated/jest/resolver',

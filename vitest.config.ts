@@ -5,6 +5,7 @@ export default defineConfig({
   test: {
     include: ['{apps,packages,services,scripts,tests}/**/*.test.ts'],
     exclude: ['**/node_modules/**', 'tests/kotlin/**'],
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

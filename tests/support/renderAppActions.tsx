@@ -29,10 +29,17 @@ function appendVisibleText(error) {
   return new Error(`${error.message}\n\nVisible text: ${texts.join(' | ')}`);
 }
 
+/** Jest renders as iOS, where a tab is a button that has a selected state. */
 export function findControl(role, name, state) {
-  return waitUntil(
-    () => screen.queryByRole(role, { name, ...state }) ?? assert.fail(`No ${role} named ${name}`),
-  );
+  const isTabExpected = role === 'tab';
+  const isTab = ({ props }) => props.accessibilityState?.selected !== undefined;
+  return waitUntil(() => {
+    const controls = screen
+      .queryAllByRole(isTabExpected ? 'button' : role, { name, ...state })
+      .filter((control) => isTab(control) === isTabExpected);
+    assert.equal(controls.length, 1, `Expected 1 ${role} named ${name}, found ${controls.length}`);
+    return controls[0];
+  });
 }
 
 /** Waits until the control is enabled, and presses it. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LAYOUT, MAX_FIXED_FONT_SCALE, RADII, useColors } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   options: { value: Value; label: string; icon?: IconName }[];
@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={value}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -7,6 +8,9 @@ import {
 } from 'react-native';
 
 import { SIZES } from '../theme/theme';
+
+/** iOS has no trait for a tab, and VoiceOver would read one as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;

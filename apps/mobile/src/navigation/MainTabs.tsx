@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useCardStyle } from '../components/Card';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { TAB_ROLE, Touchable } from '../components/Touchable';
 import { useApp } from '../hooks/useApp';
 import { useActiveHost } from '../hooks/useStores';
 import { t } from '../i18n';
@@ -52,7 +52,7 @@ function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(`common.tabs.${name}`)}
               aria-selected={index === state.index}
               onPress={() => navigation.navigate(name)}
