@@ -1,11 +1,16 @@
+import { copyFile } from 'node:fs/promises';
+
 import { getUpscaledSize } from '@nearbrush/protocol';
 import sharp from 'sharp';
 
 /** Puts transparent areas on white. Dropping the alpha channel would expose their hidden colors. */
 export async function writeOpaqueCopy(sourceFilePath: string, targetFilePath: string) {
+  const { format, hasAlpha } = await sharp(sourceFilePath).metadata();
+  if (format === 'png' && !hasAlpha) return copyFile(sourceFilePath, targetFilePath);
+  // The GPU is idle while this runs, and the copy lasts for one job, so it is not compressed.
   await sharp(sourceFilePath)
     .flatten({ background: 'white' })
-    .png({ compressionLevel: 1 })
+    .png({ compressionLevel: 0 })
     .toFile(targetFilePath);
 }
 
