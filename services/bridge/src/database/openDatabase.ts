@@ -15,6 +15,8 @@ const PRAGMAS = [
   'synchronous = FULL',
   'fullfsync = ON',
   'secure_delete = ON',
+  // In KiB. The default of 16 MB would duplicate the operating system's file cache.
+  'cache_size = -2000',
   'temp_store = MEMORY',
   'foreign_keys = ON',
 ];
