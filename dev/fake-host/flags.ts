@@ -1,14 +1,12 @@
-import { hostname, networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { DEFAULT_PORT, hardwareSchema, parseHostAddress } from '@nearbrush/protocol';
 import { z } from 'zod';
 
-import { listLocalAddresses } from '../../services/bridge/src/system/addresses';
+import { listServerAddresses, WILDCARD_HOSTS } from '../../services/bridge/src/system/addresses';
 import { selectGpu } from '../../services/bridge/src/system/gpu';
 import { DEFAULT_HARDWARE, type FakeHostOptions } from './fakeHost';
 
-const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 const MAC_GPU_NAME = 'Apple M3 Max';
 
 const amountSchema = z.coerce.number('Expected a number').nonnegative();
@@ -45,9 +43,7 @@ export function parseFlags(args: string[]): FakeHostOptions & { addresses: strin
   return {
     host,
     port,
-    addresses: WILDCARD_HOSTS.includes(host)
-      ? listLocalAddresses(networkInterfaces(), hostname())
-      : [host],
+    addresses: listServerAddresses(host),
     hardware: {
       os,
       ...selectGpu([{ vendor: '', model: gpuName, vram: flags['vram-gb'] * 1024 }]),

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync } from 'node:fs';
 
-import { type Arguments, fail } from './toolCall';
+import { type Arguments, throwError } from './toolCall';
 
 const PAGE_SIZE = 3;
 const EDITING = ['text_to_image', 'reference_images', 'background_image'];
@@ -45,10 +45,12 @@ const MODELS = [
 ];
 
 export function getModel(modelType: unknown) {
-  return MODELS.find(({ row }) => row.model_type === modelType) ?? fail(`No model ${modelType}`);
+  return (
+    MODELS.find(({ row }) => row.model_type === modelType) ?? throwError(`No model ${modelType}`)
+  );
 }
 
-export function isDownloaded(modelType: unknown): boolean {
+function isDownloaded(modelType: unknown): boolean {
   return existsSync(`ckpts/${modelType}`);
 }
 
@@ -76,13 +78,13 @@ export function queryModel(modelType: unknown, action: unknown, query: Arguments
       return getPage('loras', row.family === 'gouache' ? readdirSync('loras') : [], query.cursor);
     case 'profiles': {
       if (query.setting_id)
-        return { content: PROFILES[`${query.setting_id}`] ?? fail('No profile') };
+        return { content: PROFILES[`${query.setting_id}`] ?? throwError('No profile') };
       const profileIds = row.family === 'flipbook' ? Object.keys(PROFILES) : [];
       return { profiles: profileIds.map((id) => ({ id })) };
     }
     default:
       if (query.property === 'model_modes') return { model_modes: { default: 0 } };
-      return fail(`No property ${query.property}`);
+      return throwError(`No property ${query.property}`);
   }
 }
 

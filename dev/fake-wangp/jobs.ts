@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { getModel, UPSCALERS } from './catalog';
 import type { Fault, PausePoint } from './installation';
 import { renderGeneration, renderMask, renderUpscale } from './media';
-import { type Arguments, fail } from './toolCall';
+import { type Arguments, throwError } from './toolCall';
 
 const STEP_INTERVAL_MS = 10;
 const FAULT_MESSAGES: Partial<Record<Fault, string>> = {
@@ -28,7 +28,7 @@ interface Job {
 const jobs: Job[] = [];
 
 function findJob(jobId: unknown): Job {
-  return jobs.find((job) => job.job_id === jobId) ?? fail(`Unknown WanGP job_id: ${jobId}`);
+  return jobs.find((job) => job.job_id === jobId) ?? throwError(`Unknown WanGP job_id: ${jobId}`);
 }
 
 /** Waits a tenth of `wait_s`, since steps are much shorter than real ones. */
@@ -43,14 +43,14 @@ export async function getJob({ job_id: jobId, wait_s: waitSec = 0 }: Arguments) 
 export function cancelJob({ job_id: jobId }: Arguments) {
   const job = findJob(jobId);
   return job.action
-    ? fail('A mask runs to its end')
+    ? throwError('A mask runs to its end')
     : Object.assign(job, { cancel_requested: true });
 }
 
 export function startGeneration(settings: Arguments) {
   const { row } = getModel(settings.model_type);
   for (const lora of [settings.activated_loras ?? []].flat()) {
-    if (!existsSync(`loras/${lora}`)) fail(`No LoRA ${lora}`);
+    if (!existsSync(`loras/${lora}`)) throwError(`No LoRA ${lora}`);
   }
   return startExclusiveJob(async (job) => {
     const prompt = parsePrompt(`${settings.prompt}`);
@@ -58,13 +58,13 @@ export function startGeneration(settings: Arguments) {
     await finishStep(job, 'loading');
     await injectFault(prompt);
     writeFileSync(`ckpts/${row.model_type}`, '');
-    await denoise(job, Number(settings.num_inference_steps));
+    await simulateDenoising(job, Number(settings.num_inference_steps));
     return renderGeneration(settings, prompt);
   });
 }
 
 export function startUpscale(sourcePath: unknown, upscaler: unknown) {
-  if (!(`${upscaler}` in UPSCALERS)) fail(`No method ${upscaler}`);
+  if (!(`${upscaler}` in UPSCALERS)) throwError(`No method ${upscaler}`);
   return startExclusiveJob(() => injectFault('').then(() => renderUpscale(sourcePath)));
 }
 
@@ -87,7 +87,7 @@ function startJob(getResult: (job: Job) => Promise<Arguments>): Job {
 }
 
 function startExclusiveJob(renderOutput: (job: Job) => Promise<Arguments>): Job {
-  if (jobs.some((job) => !job.done)) fail('The server already has a generation in progress');
+  if (jobs.some((job) => !job.done)) throwError('The server already has a generation in progress');
   return startJob((job) =>
     renderOutput(job).then(
       (output) => ({ success: true, cancelled: false, errors: [], gallery_items: [output] }),
@@ -100,7 +100,7 @@ function startExclusiveJob(renderOutput: (job: Job) => Promise<Arguments>): Job 
   );
 }
 
-async function denoise(job: Job, stepCount: number) {
+async function simulateDenoising(job: Job, stepCount: number) {
   job.progress = { phase: 'encoding_text', progress: 18, current_step: 35, total_steps: 36 };
   await finishStep(job);
   for (let step = 1; step <= stepCount; step++) {
@@ -120,7 +120,7 @@ async function denoise(job: Job, stepCount: number) {
 async function finishStep(job: Job, pausePoint?: PausePoint) {
   do {
     await sleep(STEP_INTERVAL_MS);
-    if (job.cancel_requested) fail('Cancelled');
+    if (job.cancel_requested) throwError('Cancelled');
   } while (pausePoint && existsSync(`pause/${pausePoint}`));
 }
 
@@ -130,12 +130,12 @@ async function injectFault(prompt: string) {
   rmSync('fault');
   if (fault === 'crash') process.kill(process.pid, 'SIGKILL');
   if (fault === 'hang') await new Promise(() => undefined);
-  fail(FAULT_MESSAGES[fault] ?? `Could not draw "${prompt}"`);
+  throwError(FAULT_MESSAGES[fault] ?? `Could not draw "${prompt}"`);
 }
 
 function parsePrompt(prompt: string): string {
   const lines = prompt.split('\n').filter((line) => !/^\s*([#!]|$)/.test(line));
-  if (lines.length === 0) fail('Nothing remains of the prompt');
-  if (/\{.+\}|\[\s*\/.+\]|^\s*@file\(/.test(prompt)) fail(`Bad syntax in "${prompt}"`);
+  if (lines.length === 0) throwError('Nothing remains of the prompt');
+  if (/\{.+\}|\[\s*\/.+\]|^\s*@file\(/.test(prompt)) throwError(`Bad syntax in "${prompt}"`);
   return lines.join('\n');
 }

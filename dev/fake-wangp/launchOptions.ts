@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { fail } from './toolCall';
+import { throwError } from './toolCall';
 
 export const { values: flags } = parseArgs({
   options: {
@@ -24,4 +24,4 @@ export const config: {
 } = JSON.parse(readFileSync(path.join(flags.config, 'wgp_config.json'), 'utf8'));
 
 // `--config` replaces the owner's file without merging, so a partial copy is not enough.
-if (!config.attention_mode) fail('wgp_config.json lacks attention_mode');
+if (!config.attention_mode) throwError('wgp_config.json lacks attention_mode');

@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { queryModel, searchModels, UPSCALERS, validateSettings } from './catalog';
 import { cancelJob, getJob, startGeneration, startMask, startUpscale } from './jobs';
 import { flags } from './launchOptions';
-import { type Arguments, fail } from './toolCall';
+import { type Arguments, throwError } from './toolCall';
 
 interface JsonRpcRequest {
   id?: number;
@@ -22,7 +22,7 @@ function runTool(name: string, parameters: Arguments): object {
   const { action, media } = parameters;
   const actionArguments = parameters.arguments as Arguments;
   const settings = parameters.settings as Arguments;
-  if (parameters.wait === false && !flags['mcp-async']) fail('wait: false needs --mcp-async');
+  if (parameters.wait === false && !flags['mcp-async']) throwError('wait: false needs --mcp-async');
   if (parameters.request_id) appendFileSync('receipts.jsonl', `${JSON.stringify(parameters)}\n`);
 
   switch (name) {
@@ -41,7 +41,7 @@ function runTool(name: string, parameters: Arguments): object {
     case 'wangp_session':
       return action === 'cancel_job' ? cancelJob(actionArguments) : getJob(actionArguments);
     default:
-      return fail(`No tool ${name}`);
+      return throwError(`No tool ${name}`);
   }
 }
 
@@ -54,7 +54,7 @@ async function callTool(name: string, parameters: Arguments = {}) {
   }
 }
 
-if (flags['mcp-host'] !== '127.0.0.1') fail('Expected --mcp-host 127.0.0.1');
+if (flags['mcp-host'] !== '127.0.0.1') throwError('Expected --mcp-host 127.0.0.1');
 writeFileSync('pid', String(process.pid));
 
 // Stateless streamable HTTP: each request gets one JSON response, and a notification gets none.

@@ -7,13 +7,14 @@ import sharp from 'sharp';
 
 import { renderVideo } from '../fake-host/renderVideo';
 import { config } from './launchOptions';
-import { type Arguments, fail } from './toolCall';
+import { type Arguments, throwError } from './toolCall';
 
 const BLOCK_SIZE_PX = 16;
 const UNMATCHED_KEYWORD_PATTERN = /unicorn/;
 
 function resolveInput(wangpPath: unknown): string {
-  const [, fileName] = /^@outputs\/(.+)/.exec(`${wangpPath}`) ?? fail(`Forbidden: ${wangpPath}`);
+  const [, fileName] =
+    /^@outputs\/(.+)/.exec(`${wangpPath}`) ?? throwError(`Forbidden: ${wangpPath}`);
   return path.join(config.save_path, fileName!);
 }
 

@@ -1,5 +1,5 @@
 export type Arguments = Record<string, unknown>;
 
-export function fail(message: string): never {
+export function throwError(message: string): never {
   throw new Error(message);
 }

@@ -16,6 +16,5 @@ export const URL_PREFIXES = {
   'https://github.com/software-mansion/react-native-gesture-handler/': 'Message of Gesture Handler',
   'https://json-schema.org/draft/': 'Schema identifier in zod',
   'https://react.dev/link/': 'Message of React',
-  'https://react.i18next.com/latest/': 'Message of react-i18next',
   'https://reactnavigation.org/docs/': 'Message of React Navigation',
 };

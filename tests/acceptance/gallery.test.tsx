@@ -1,5 +1,6 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import sharp from 'sharp';
 
 import { createImage } from '../support/bridgeImages';
@@ -8,6 +9,7 @@ import {
   expectGalleryTitles,
   expectText,
   fillField,
+  findControl,
   pressButton,
   pressControl,
   pressSheetButton,
@@ -32,7 +34,19 @@ describe('browsing', () => {
 
     await pressButton('Create');
 
-    expect(screen.getByRole('tab', { name: 'Create' })).toBeSelected();
+    expect(await findControl('tab', 'Create')).toBeSelected();
+  });
+
+  it('shows only files of this phone, up to the full-screen viewer', async () => {
+    const { device } = await openGallery([FOX]);
+
+    await pressButton(FOX.prompt);
+    await pressButton('View full screen');
+
+    await findControl('img', FOX.prompt);
+    const uris = screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri);
+    const { getFileUri, documentDirectory } = device.deviceServices.fileStore;
+    expect(uris.filter((uri) => !uri.startsWith(getFileUri(documentDirectory)))).toEqual([]);
   });
 
   it('filters by images or videos', async () => {
@@ -100,14 +114,20 @@ describe('import', () => {
 
 describe('export', () => {
   async function openExport() {
-    const { device } = await openGallery([FOX]);
+    const phone = await openGallery([FOX]);
     await pressButton(FOX.prompt);
     await pressButton('Export');
-    return device;
+    return phone;
+  }
+
+  async function exportAllAssets() {
+    for (const name of ['Select', 'Select all', 'Export', 'Save to photo library']) {
+      await pressButton(name);
+    }
   }
 
   it('offers the settings and saves nothing without permission (acceptance check 12)', async () => {
-    const device = await openExport();
+    const { device } = await openExport();
     device.setPermission('photoLibrary', 'denied');
 
     await pressButton('Save to photo library');
@@ -122,7 +142,7 @@ describe('export', () => {
     ['Original', 1024],
     ['Upscale 2× first', 2048],
   ])('saves "%s" as one file of %i px', async (option, width) => {
-    const device = await openExport();
+    const { device } = await openExport();
 
     await selectOption(option);
     await pressButton('Save to photo library');
@@ -132,13 +152,34 @@ describe('export', () => {
     expect(await Promise.all(files)).toMatchObject([{ width, height: width }]);
   });
 
+  it('keeps the upscale in the Gallery, and saves nothing, when the user leaves', async () => {
+    const { host, device } = await openExport();
+    host.pause();
+    await selectOption('Upscale 2× first');
+    await pressButton('Save to photo library');
+    await expectText('Upscaling when its turn comes');
+
+    await pressButton('Back');
+    host.resume();
+
+    await expectText('2 of 2');
+    expect(device.exportedFiles).toEqual([]);
+  });
+
+  it('saves the other selected assets when one fails', async () => {
+    const { device } = await openGallery([FOX, OWL]);
+    jest.spyOn(device.deviceServices.photoLibrary, 'saveFile').mockRejectedValueOnce(new Error());
+
+    await exportAllAssets();
+
+    await expectText('Your photo library didn’t accept the file.');
+    expect(device.exportedFiles).toHaveLength(1);
+  });
+
   it('saves every selected asset', async () => {
     const { device } = await openGallery([FOX, VIDEO]);
-    await pressButton('Select');
-    await pressButton('Select all');
 
-    await pressButton('Export');
-    await pressButton('Save to photo library');
+    await exportAllAssets();
 
     await expectText('2 items saved to your photo library.');
     expect(device.exportedFiles.map(({ mediaType }) => mediaType)).toEqual(['video', 'image']);

@@ -157,7 +157,7 @@ describe('offline host', () => {
     }
   });
 
-  it('catches up and removes the banner when the host returns', async () => {
+  it('reconciles and removes the banner when the host returns', async () => {
     const { host } = await openQueue([FOX], { isOffline: true });
     await expectText('Host offline');
     host.resume();

@@ -8,6 +8,7 @@ import {
   fillField,
   findControl,
   pressButton,
+  pressControl,
   scanCode,
   selectOption,
   selectTab,
@@ -87,6 +88,28 @@ describe('hosts', () => {
     await expectText('No computer paired');
     await selectTab('Gallery');
     await expectGalleryTitles([FOX.prompt]);
+  });
+
+  it('erases the work on a host while forgetting it', async () => {
+    const { host } = await openSetting('Studio PC', { drafts: [FOX] });
+    await pressButton('Forget this host');
+
+    await pressControl('switch', 'Also erase my work there');
+    await pressButton('Forget');
+
+    await expectText('Pair a host');
+    expect(host.bridge.listDevices()).toEqual([]);
+  });
+
+  it('counts the originals that forgetting an offline host would lose', async () => {
+    const { host } = await openSetting('Clear local cache', { drafts: [FOX] });
+    await pressButton('Clear cache');
+    await expectRowText('Clear local cache', '0 MB');
+    await host.setConnectionFault('refuse');
+
+    for (const name of ['Studio PC', 'Forget this host', 'Forget']) await pressButton(name);
+
+    await expectText('1 original would be lost');
   });
 
   it('asks again before it forgets an offline host', async () => {

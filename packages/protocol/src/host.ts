@@ -17,7 +17,7 @@ export const hardwareSchema = z.object({
 });
 export type Hardware = z.infer<typeof hardwareSchema>;
 
-export const modelSchema = z.object({
+const modelSchema = z.object({
   key: modelKeySchema,
   name: z.string(),
   /** Download size, absent when unknown. */

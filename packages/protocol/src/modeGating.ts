@@ -2,7 +2,7 @@ import type { Hardware, HostStatus } from './host';
 import type { MediaType } from './media';
 import { getModelKey, type Mode, MODES } from './modes';
 
-export const SUGGESTED_VRAM_GB = 12;
+const SUGGESTED_VRAM_GB = 12;
 
 const MAC_REQUIRED_RAM_GB: Record<MediaType, Record<Mode, number>> = {
   image: { ultra: 16, speed: 36, quality: 64 },

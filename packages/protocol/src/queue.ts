@@ -4,10 +4,10 @@ import { remoteJobSchema } from './job';
 import { LIMITS } from './limits';
 import { idSchema } from './media';
 
-export const engineStateSchema = z.enum(['starting', 'ready', 'unavailable', 'disk_full']);
+const engineStateSchema = z.enum(['starting', 'ready', 'unavailable', 'disk_full']);
 export type EngineState = z.infer<typeof engineStateSchema>;
 
-export const runningJobSchema = z.object({
+const runningJobSchema = z.object({
   remoteId: idSchema,
   phase: z.enum([
     'downloading_model',

@@ -1,11 +1,6 @@
 export type { BridgeOptions } from './context';
 export { type Bridge, createBridge } from './createBridge';
-export {
-  type Database,
-  DatabaseLockedError,
-  DatabaseVersionError,
-  openDatabase,
-} from './database/openDatabase';
+export { type Database, DatabaseLockedError, openDatabase } from './database/openDatabase';
 export * from './engine/engine';
 export type { BridgeEvent } from './events';
 export type { Device } from './pairing/deviceStore';

@@ -12,7 +12,7 @@ import {
   transferToNewPhone,
 } from '../../support/phone';
 
-it('removes an original for good, and keeps its thumbnail', async () => {
+it('removes an original without downloading it again, and keeps its thumbnail', async () => {
   const { phone, asset } = await startWithAsset();
 
   const outcome = await clearLocalCache(phone.app);

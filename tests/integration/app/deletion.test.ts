@@ -186,7 +186,7 @@ describe('Delete', () => {
     const { phone, host } = await startPairedPhone();
     const photo = await importPhoto(phone);
     const result = await generateAsset({ phone, host }, { kind: 'edit', sourceAssetId: photo.id });
-    await forgetHost(phone.app, host.id, { shouldPurge: false, isForced: false });
+    await forgetHost(phone.app, host.id, { shouldPurge: false });
     await deleteAssets(phone.app, [photo.id, result.id]);
 
     await pairPhone(phone, host);

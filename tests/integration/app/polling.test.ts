@@ -110,31 +110,31 @@ describe('the active host', () => {
 });
 
 describe('an inactive host', () => {
-  async function leaveDownload({ phone, host }) {
+  async function createPendingDownload({ phone, host }) {
     interceptRequests(phone, /media/, rejectWithCode('timeout'));
     await generateAsset({ phone, host });
   }
 
-  async function leaveDeletion({ phone }) {
+  async function createPendingDeletion({ phone }) {
     interceptRequests(phone, /DELETE/, rejectWithCode('timeout'));
     await deleteAssets(phone.app, [(await importPhoto(phone)).id]);
   }
 
-  async function leaveUnansweredSubmit({ phone, host }) {
+  async function createUnansweredSubmit({ phone, host }) {
     await host.setConnectionFault('refuse');
     await expect(submitJobs(phone)).rejects.toMatchObject({ code: 'unreachable' });
   }
 
   async function reconnectAfterSubmit({ phone, host }) {
-    await leaveUnansweredSubmit({ phone, host });
+    await createUnansweredSubmit({ phone, host });
     await host.setConnectionFault(undefined);
   }
 
   it.each([
     ['is polled while it has an unfinished job', ({ phone }) => submitJobs(phone), 1],
-    ['is polled while it has a download', leaveDownload, 1],
-    ['is polled while it has a deletion', leaveDeletion, 1],
-    ['is polled while the outcome of a Submit is unknown', leaveUnansweredSubmit, 1],
+    ['is polled while it has a download', createPendingDownload, 1],
+    ['is polled while it has a deletion', createPendingDeletion, 1],
+    ['is polled while the outcome of a Submit is unknown', createUnansweredSubmit, 1],
     ['is not polled once a poll has shown that outcome', reconnectAfterSubmit, 0],
     ['is not polled once its results are on the phone', generateAsset, 0],
   ])('%s', async (_, arrangeHost, expectedPollCount) => {

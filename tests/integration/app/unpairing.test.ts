@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { clearLocalCache } from '../../../apps/mobile/src/services/cache';
+import { listPendingTombstones } from '../../../apps/mobile/src/services/hostDeletion';
 import { eraseEverything, forgetHost } from '../../../apps/mobile/src/services/unpairing';
 import {
   finishJobs,
@@ -21,7 +24,6 @@ import { holdResponses } from '../../support/phoneFaults';
 function forgetActiveHost(phone, options?) {
   return forgetHost(phone.app, getActiveHost(phone).id, {
     shouldPurge: false,
-    isForced: false,
     ...options,
   });
 }
@@ -77,12 +79,34 @@ describe('Forget', () => {
     },
   );
 
-  it('removes an offline host when it is forced, and activates another', async () => {
+  it('first sends every waiting deletion', async () => {
+    const { phone, host } = await startPairedPhone();
+    const tombstone = { resource: 'media', pendingHostIds: [host.id] };
+    phone.stores.tombstones.saveRecords(
+      Array.from({ length: 250 }, () => ({ ...tombstone, id: randomUUID() })),
+    );
+
+    await forgetActiveHost(phone);
+
+    expect(listPendingTombstones(phone.stores, host.id)).toEqual([]);
+  });
+
+  it('warns again when the purge fails after another warning was accepted', async () => {
+    const { phone, host } = await startPairedPhone();
+    host.failNextRequest('DELETE /v1/device', 'disk_full');
+    const acceptedWarning = { lostAssetCount: 1, isHostUnreachable: false };
+
+    const warning = await forgetActiveHost(phone, { shouldPurge: true, acceptedWarning });
+
+    expect(warning).toMatchObject({ isHostUnreachable: true });
+  });
+
+  it('removes an offline host once the user accepts the warning, and activates another', async () => {
     const { phone, host } = await startPairedPhone();
     const offlineHost = await pairPhone(phone, await startHost());
     await offlineHost.setConnectionFault('refuse');
 
-    await forgetActiveHost(phone, { isForced: true });
+    await forgetActiveHost(phone, { acceptedWarning: await forgetActiveHost(phone) });
 
     expect(phone.stores.hosts.listRecords()).toMatchObject([{ id: host.id, isActive: true }]);
   });
@@ -94,7 +118,7 @@ describe('Erase everything', () => {
     const otherHost = await pairPhone(phone, await startHost());
     await submitJobs(phone, { kind: 'edit', sourceAssetId: (await importPhoto(phone)).id });
 
-    expect(await eraseEverything(phone.app, { isForced: false })).toEqual([]);
+    expect(await eraseEverything(phone.app)).toEqual([]);
 
     expectPhoneEmpty(phone);
     expect(phone.stores.requestLog.getState()).toEqual({});
@@ -105,15 +129,25 @@ describe('Erase everything', () => {
     const { phone, host, asset } = await startWithAsset();
     await host.setConnectionFault('refuse');
 
-    expect(await eraseEverything(phone.app, { isForced: false })).toMatchObject([{ id: host.id }]);
+    expect(await eraseEverything(phone.app)).toMatchObject([{ id: host.id }]);
     expect(listAssets(phone)).toEqual([asset]);
   });
 
-  it('empties the phone despite an offline host when it is forced', async () => {
+  it('erases no host while another is offline', async () => {
+    const { phone, host } = await startWithAsset();
+    const offlineHost = await pairPhone(phone, await startHost());
+    await offlineHost.setConnectionFault('refuse');
+
+    await eraseEverything(phone.app);
+
+    expect(host.bridge.listDevices()).toMatchObject([{ isPaired: true, mediaCount: 1 }]);
+  });
+
+  it('empties the phone despite an offline host once the user accepts the warning', async () => {
     const { phone, host } = await startWithAsset();
     await host.setConnectionFault('refuse');
 
-    await eraseEverything(phone.app, { isForced: true });
+    await eraseEverything(phone.app, [host]);
 
     expectPhoneEmpty(phone);
   });
@@ -126,7 +160,7 @@ describe('Erase everything', () => {
     await refreshPhone(phone);
     const submission = submitJobs(phone, { variationCount: 2 }).catch((error) => error.code);
     await phone.waitUntilIdle();
-    await eraseEverything(phone.app, { isForced: false });
+    await eraseEverything(phone.app);
 
     await releaseResponses();
 

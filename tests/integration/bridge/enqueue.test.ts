@@ -39,7 +39,7 @@ describe('POST /v1/jobs', () => {
     expect(await client.enqueueJob({ id, kind: 'edit', source })).toBe(id);
   });
 
-  it('returns 409 when a job id is reused with another seed or source', async () => {
+  it('refuses a known job id that has another seed or source', async () => {
     const { client } = await startPairedHost({ isPaused: true });
     const job = { id: randomUUID(), kind: 'edit', source: await client.uploadImage() };
     await client.enqueueJob(job);

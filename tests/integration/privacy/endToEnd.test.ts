@@ -98,7 +98,7 @@ it(
     for (const marker of MARKERS) expect(searchPhone(phone, marker)).not.toEqual([]);
     expect(searchComputer(LOCATION_MARKER), 'location before the erasure').toEqual([]);
 
-    expect(await eraseEverything(phone.app, { isForced: false })).toEqual([]);
+    expect(await eraseEverything(phone.app)).toEqual([]);
 
     const wireBytes = proxy.getRecordedBytes();
     const { exportedFiles, notifications } = phone.device;

@@ -30,6 +30,7 @@ describe.each([
     "export { uploadFiles } from 'react-native-fs';",
     'RNFS.downloadFile(options);',
     'RNFS.uploadFiles(options);',
+    "export { SvgUri } from 'react-native-svg';",
   ])('rejects %s', async (code) => {
     expect(await lintSnippet(code, filePath)).toContainEqual(
       expect.stringContaining('All traffic goes through the host client'),

@@ -25,8 +25,7 @@ async function startWithMarkedResult() {
   return { phone, host, assetIds: [photo.id, result.id], searchHost };
 }
 
-const forgetWithErase = ({ phone, host }) =>
-  forgetHost(phone.app, host.id, { shouldPurge: true, isForced: false });
+const forgetWithErase = ({ phone, host }) => forgetHost(phone.app, host.id, { shouldPurge: true });
 const deleteAllAssets = ({ phone, assetIds }) => deleteAssets(phone.app, assetIds);
 
 it.each([
@@ -35,7 +34,7 @@ it.each([
     'Forget with erase, then Delete',
     (setup) => forgetWithErase(setup).then(() => deleteAllAssets(setup)),
   ],
-  ['Erase everything', ({ phone }) => eraseEverything(phone.app, { isForced: false })],
+  ['Erase everything', ({ phone }) => eraseEverything(phone.app)],
 ])('leaves no marker on either side after %s', async (_, eraseData) => {
   const setup = await startWithMarkedResult();
   const { phone, host, searchHost } = setup;

@@ -7,12 +7,12 @@ import { waitUntil } from '../../support/bridgeClient';
 import { findFilesContaining } from '../../support/bridgeHost';
 import { startBridgeProcess } from '../../support/bridgeProcess';
 import { pairWithBridgeProcess } from '../../support/bridgeProcessClient';
+import { PROMPT_MARKER } from '../privacy/markers';
 
-const MARKER = 'zq7marker';
-const PROMPT = { prompt: `${MARKER} at dusk` };
+const PROMPT = { prompt: `${PROMPT_MARKER} at dusk` };
 const SPEED = { ...PROMPT, mode: 'speed', modelKey: 'image-medium' };
 const VIDEO = { ...PROMPT, durationSec: 3 };
-const MASK = { ...PROMPT, autoMask: true, maskKeyword: `${MARKER} coat` };
+const MASK = { ...PROMPT, autoMask: true, maskKeyword: `${PROMPT_MARKER} coat` };
 
 let bridge;
 let phone;
@@ -30,10 +30,10 @@ afterAll(async () => {
 });
 
 function expectMarkerOnlyInDatabase() {
-  const filePaths = findFilesContaining(bridge.fakeWangp.rootDirectory, MARKER);
+  const filePaths = findFilesContaining(bridge.fakeWangp.rootDirectory, PROMPT_MARKER);
   const ownerPaths = new Set(filePaths.map((filePath) => filePath.replace(/-wal$/, '')));
   expect([...ownerPaths]).toEqual(['data/bridge.sqlite']);
-  expect(bridge.getOutput()).not.toContain(MARKER);
+  expect(bridge.getOutput()).not.toContain(PROMPT_MARKER);
 }
 
 describe('pairing', () => {
@@ -75,7 +75,7 @@ describe('a job whose prompt may exist only in the database', () => {
     const job = await phone.runJob(kind, { ...settings, reference });
 
     expect(job).toMatchObject({ state: 'done', result: expectedResult });
-    expect((await phone.downloadBytes(job.result.remotePath)).includes(MARKER)).toBe(false);
+    expect((await phone.downloadBytes(job.result.remotePath)).includes(PROMPT_MARKER)).toBe(false);
     expectMarkerOnlyInDatabase();
   });
 
@@ -95,7 +95,7 @@ describe('a job whose prompt may exist only in the database', () => {
   });
 
   it('fails with mask_empty when the keyword matches nothing', async () => {
-    const job = await phone.runJob('edit', { ...MASK, maskKeyword: `${MARKER} unicorn` });
+    const job = await phone.runJob('edit', { ...MASK, maskKeyword: `${PROMPT_MARKER} unicorn` });
 
     expect(job).toMatchObject({ state: 'failed', errorCode: 'mask_empty' });
     expectMarkerOnlyInDatabase();

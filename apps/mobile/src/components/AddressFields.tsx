@@ -7,10 +7,16 @@ import { LAYOUT, useHasLargeText } from '../theme/theme';
 import { Section } from './Section';
 import { FieldError, TextBox } from './TextField';
 
-export function AddressFields({ form }: { form: AddressForm }) {
+export function AddressFields({ form, onEdit }: { form: AddressForm; onEdit(): void }) {
   const errorMessage = form.errorCode && getErrorMessage(form.errorCode);
   const isPortInvalid = form.errorCode === 'port_invalid';
   const hasLargeText = useHasLargeText();
+
+  function editField(changes: { address: string } | { port: string }) {
+    form.editFields(changes);
+    onEdit();
+  }
+
   return (
     <View style={LAYOUT.tightStack}>
       <View style={hasLargeText ? LAYOUT.tightStack : LAYOUT.columns}>
@@ -21,7 +27,7 @@ export function AddressFields({ form }: { form: AddressForm }) {
               placeholder={t('pairing.addressPlaceholder')}
               value={form.address}
               errorMessage={isPortInvalid ? undefined : errorMessage}
-              onChangeText={(address) => form.editFields({ address })}
+              onChangeText={(address) => editField({ address })}
               onBlur={form.address ? form.commitFields : undefined}
               inputMode="url"
               autoCapitalize="none"
@@ -37,7 +43,7 @@ export function AddressFields({ form }: { form: AddressForm }) {
               label={t('pairing.port')}
               value={form.port}
               errorMessage={isPortInvalid ? errorMessage : undefined}
-              onChangeText={(port) => form.editFields({ port })}
+              onChangeText={(port) => editField({ port })}
               onBlur={form.address ? form.commitFields : undefined}
               inputMode="numeric"
               enterKeyHint="done"

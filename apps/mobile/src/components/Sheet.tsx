@@ -75,7 +75,7 @@ interface ConfirmSheetProps extends SheetProps {
 export function ConfirmSheet({ confirmLabel, onConfirm, children, ...props }: ConfirmSheetProps) {
   const confirmation = useAsyncAction(onConfirm);
   return (
-    <Sheet {...props}>
+    <Sheet {...props} onClose={() => !confirmation.isRunning && props.onClose()}>
       {children}
       <ErrorBanner error={confirmation.error} />
       <Button

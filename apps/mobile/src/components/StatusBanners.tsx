@@ -6,6 +6,7 @@ import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useIsViewportShort } from '../hooks/useIsViewportShort';
 import { useConnection, useConnectionState, useLastSeen, useSession } from '../hooks/useStores';
 import { t } from '../i18n';
+import { getErrorMessage } from '../i18n/errorText';
 import type { Host } from '../stores/records';
 import { LAYOUT } from '../theme/theme';
 import { Banner } from './Banner';
@@ -61,12 +62,16 @@ function HostBanner({
   const navigation = useNavigation();
   const state = useConnectionState(host.id);
   const engineState = useConnection(host.id, (connection) => connection.engineState ?? 'ready');
+  const errorCode = useConnection(host.id, (connection) => connection.errorCode);
   const timeAgo = useLastSeen(host);
   const problem = state === 'online' ? engineState : state;
   if (problem === 'connecting' || problem === 'ready') return null;
 
   if (problem === 'offline') {
-    const detail = t('host.banner.offlineDetail', { timeAgo, hint: offlineHint });
+    // The certificate proves that this is the bridge, so an unreadable answer means another version.
+    const detail = errorCode
+      ? getErrorMessage(errorCode === 'invalid_response' ? 'protocol_mismatch' : errorCode)
+      : t('host.banner.offlineDetail', { timeAgo, hint: offlineHint });
     return (
       <BannerSlot>
         <Banner

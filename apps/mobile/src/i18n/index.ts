@@ -1,3 +1,4 @@
+import { LIMITS, MEGABYTE } from '@nearbrush/protocol';
 import { createInstance } from 'i18next';
 
 import assetDetail from './en/assetDetail.json';
@@ -42,7 +43,14 @@ const i18n = createInstance();
 void i18n.init({
   lng: 'en',
   resources: { en: { translation } },
-  interpolation: { escapeValue: false },
+  interpolation: {
+    escapeValue: false,
+    defaultVariables: {
+      ...LIMITS,
+      maxImportMb: LIMITS.maxImportBytes / MEGABYTE,
+      maxUploadMb: LIMITS.maxUploadBytes / MEGABYTE,
+    },
+  },
 });
 
 /** The language is fixed at launch, so components and services call this directly. */

@@ -11,7 +11,7 @@ export interface AssetFile {
   localUri: string;
 }
 
-/** The files to download from `hosts` unasked: thumbnails before originals, and newest first. */
+/** The files to download from `hosts` automatically: thumbnails before originals, and newest first. */
 export function listMissingFiles(
   context: CoreContext,
   assets: Asset[],

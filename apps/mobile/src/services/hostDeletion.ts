@@ -1,6 +1,6 @@
 import type { RemoteJob } from '@nearbrush/protocol';
 
-import { getFailureState } from '../stores/connections';
+import { rethrowConnectionFailure } from '../stores/connections';
 import type { Tombstone } from '../stores/records';
 import type { Stores } from '../stores/stores';
 import { ignoreErrorCode } from '../utils/appError';
@@ -52,7 +52,7 @@ export async function sendPendingDeletions(context: CoreContext, hostId: string)
         await client.deleteResource(tombstone).catch(ignoreErrorCode('not_found'));
         confirmedIds.push(tombstone.id);
       } catch (error) {
-        if (getFailureState(error)) throw error;
+        rethrowConnectionFailure(error);
       }
     }
     return { hasMore: false };

@@ -13,7 +13,7 @@ export async function notifyFinishedJobs({ device, stores }: CoreContext, jobs: 
     if (!(await device.permissions.hasPermission('notifications'))) return;
     await device.notifier.showNotification({ title, channelName: t('notifications.channel') });
   } catch {
-    // The Queue shows the same news, and a notification failure must not fail the poll.
+    // The Queue shows the same job states, and a notification failure must not fail the poll.
   }
 }
 

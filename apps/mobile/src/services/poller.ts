@@ -2,6 +2,7 @@ import { getConnection, getFailureState, updateConnection } from '../stores/conn
 import { listUnfinishedJobs } from '../stores/jobs';
 import { getPreferences } from '../stores/preferences';
 import type { Host } from '../stores/records';
+import { getErrorCode } from '../utils/appError';
 import { coalesceCalls } from '../utils/coalesceCalls';
 import type { CoreContext } from './context';
 import { listPendingTombstones, sendPendingDeletions } from './hostDeletion';
@@ -99,16 +100,18 @@ export function createPoller(context: CoreContext, downloader: Downloader) {
 
   function reportFailure(host: Host, error: unknown) {
     if (!isSamePairing(context, host)) return;
-    updateConnection(stores, host.id, { state: getFailureState(error) ?? 'offline' });
+    const state = getFailureState(error);
+    const errorCode = state ? undefined : getErrorCode(error);
+    updateConnection(stores, host.id, { state: state ?? 'offline', errorCode });
   }
 
   function scheduleNextPoll(hostId: string) {
     const host = stores.hosts.getRecord(hostId);
     if (!areTimersEnabled || !host || !needsPolling(host)) return;
-    const isWatched =
+    const usesChosenInterval =
       stores.session.getState().isQueueVisible || listUnfinishedJobs(stores, hostId).length > 0;
     const chosenIntervalMs = getPreferences(stores).pollIntervalSec * 1000;
-    const pollIntervalMs = isWatched
+    const pollIntervalMs = usesChosenInterval
       ? chosenIntervalMs
       : Math.max(chosenIntervalMs, IDLE_POLL_INTERVAL_MS);
     timers.set(

@@ -12,7 +12,7 @@ export function applyQueuePage(stores: Stores, hostId: string, remoteJobs: Remot
     .filter((remoteJob) => isJobChanged(stores, remoteJob))
     .map((remoteJob) => createJob(hostId, remoteJob));
 
-  // Results come last, so that they replace the plainer record that a child's input describes.
+  // Results come last, so that they replace the record without `settings` of a child's input.
   const inputAssets = liveJobs.flatMap((remoteJob) => listInputAssets(hostId, remoteJob));
   const resultAssets = liveJobs.flatMap((remoteJob) => listResultAssets(hostId, remoteJob));
   const changedAssets = [...inputAssets, ...resultAssets].filter((asset) =>

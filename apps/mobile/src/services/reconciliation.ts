@@ -71,6 +71,7 @@ async function reconcileQueue(
   const lastSeenAt = new Date().toISOString();
   updateConnection(stores, hostId, {
     state: 'online',
+    errorCode: undefined,
     lastSeenAt,
     runningJob,
     engineState,

@@ -1,9 +1,10 @@
-import { getConnection, getFailureState } from '../stores/connections';
+import { getConnection, rethrowConnectionFailure } from '../stores/connections';
 import { listHostJobs } from '../stores/jobs';
 import type { Asset, Host } from '../stores/records';
 import { ignoreErrorCode } from '../utils/appError';
 import type { AppContext } from './context';
 import { createHostClient } from './hostClient';
+import { listPendingTombstones, sendPendingDeletions } from './hostDeletion';
 import { activateHost } from './hosts';
 import { waitUntilLibraryLoaded } from './lifecycle';
 import { hasFile, loadMediaFiles } from './mediaFiles';
@@ -14,48 +15,59 @@ export interface ForgetWarning {
   isHostUnreachable: boolean;
 }
 
+const NO_WARNING: ForgetWarning = { lostAssetCount: 0, isHostUnreachable: false };
+
 /**
- * Downloads the host's originals, revokes its token and removes it. The Gallery keeps its assets.
- * Unless `isForced` is set, an incomplete step leaves the host paired, and resolves to a warning.
+ * Completes the host's downloads and deletions, revokes its token and removes it. The Gallery keeps
+ * its assets. A loss that `acceptedWarning` does not cover leaves the host paired, and is returned.
  */
 export async function forgetHost(
   context: AppContext,
   hostId: string,
-  { shouldPurge, isForced }: { shouldPurge: boolean; isForced: boolean },
+  {
+    shouldPurge,
+    acceptedWarning = NO_WARNING,
+  }: { shouldPurge: boolean; acceptedWarning?: ForgetWarning },
 ): Promise<ForgetWarning | undefined> {
-  const isHostUnreachable = !(await checkHostOnline(context, hostId));
-  if (!isHostUnreachable) await downloadOriginals(context, listMissingOriginals(context, hostId));
-
+  const isReachable =
+    (await checkHostOnline(context, hostId)) && (await completeTransfers(context, hostId));
   const lostAssetCount = listMissingOriginals(context, hostId).length;
-  if (!isForced && (isHostUnreachable || lostAssetCount > 0))
-    return { lostAssetCount, isHostUnreachable };
+  if (lostAssetCount > acceptedWarning.lostAssetCount) {
+    return { lostAssetCount, isHostUnreachable: !isReachable };
+  }
 
-  const isRevoked = !isHostUnreachable && (await revokeDevice(context, hostId, shouldPurge));
-  if (!isForced && !isRevoked) return { lostAssetCount, isHostUnreachable: true };
+  const isRevoked = isReachable && (await revokeDevice(context, hostId, shouldPurge));
+  if (!isRevoked && !acceptedWarning.isHostUnreachable) {
+    return { lostAssetCount, isHostUnreachable: true };
+  }
   await removeHost(context, hostId);
   await context.stores.flushWrites();
   return undefined;
 }
 
 /**
- * Erases this phone's data on every host, and then on the phone. Unless `isForced` is set, a host
- * that does not confirm its erasure stops the second step. Resolves to those hosts.
+ * Erases this phone's data on every host, and then on the phone. It stops when a host outside
+ * `acceptedHosts` cannot be erased, and then resolves to all the hosts that could not.
  */
 export async function eraseEverything(
   context: AppContext,
-  { isForced }: { isForced: boolean },
+  acceptedHosts: Pick<Host, 'id'>[] = [],
 ): Promise<Host[]> {
   const { device, stores } = context;
+  const isAccepted = (host: Host) => acceptedHosts.some(({ id }) => id === host.id);
   await waitUntilLibraryLoaded(context);
-  await Promise.all(
-    stores.hosts.listRecords().map(async ({ id }) => {
-      const isPurged =
-        (await checkHostOnline(context, id)) && (await revokeDevice(context, id, true));
-      if (isPurged || isForced) await removeHost(context, id);
-    }),
-  );
-  const unreachableHosts = stores.hosts.listRecords();
-  if (unreachableHosts.length > 0) return unreachableHosts;
+
+  const pairedHosts = stores.hosts.listRecords();
+  const onlineFlags = await Promise.all(pairedHosts.map(({ id }) => checkHostOnline(context, id)));
+  const offlineHosts = pairedHosts.filter((_, index) => !onlineFlags[index]);
+  if (!offlineHosts.every(isAccepted)) return offlineHosts;
+
+  for (const { id } of pairedHosts.filter((_, index) => onlineFlags[index])) {
+    if (await revokeDevice(context, id, true)) await removeHost(context, id);
+  }
+  const remainingHosts = stores.hosts.listRecords();
+  if (!remainingHosts.every(isAccepted)) return remainingHosts;
+  for (const { id } of remainingHosts) await removeHost(context, id);
 
   // Preferences go last: until then a relaunch still offers Settings, where the user can repeat this.
   const { drafts, jobs, assets, tombstones, hosts, preferences } = stores;
@@ -78,15 +90,18 @@ function listMissingOriginals(context: AppContext, hostId: string): Asset[] {
     .filter((asset) => !hasFile(context, asset.localUri));
 }
 
-async function downloadOriginals({ downloader }: AppContext, assets: Asset[]) {
-  for (const asset of assets) {
-    try {
-      await downloader.ensureOriginal(asset);
-    } catch (error) {
-      // The caller counts the originals that are still missing.
-      if (getFailureState(error)) return;
+/** Resolves to whether the host has confirmed every deletion. */
+async function completeTransfers(context: AppContext, hostId: string): Promise<boolean> {
+  try {
+    let hasMore = true;
+    while (hasMore) ({ hasMore } = await sendPendingDeletions(context, hostId));
+    for (const asset of listMissingOriginals(context, hostId)) {
+      await context.downloader.ensureOriginal(asset).catch(rethrowConnectionFailure);
     }
+  } catch {
+    // The connection failed. The caller counts the originals that are still missing.
   }
+  return listPendingTombstones(context.stores, hostId).length === 0;
 }
 
 async function checkHostOnline({ poller, stores }: AppContext, hostId: string): Promise<boolean> {

@@ -23,3 +23,8 @@ export function updateConnection(stores: Stores, hostId: string, changes: Partia
 export function getFailureState(error: unknown): ConnectionState | undefined {
   return FAILURE_STATE_BY_ERROR_CODE[getErrorCode(error)];
 }
+
+/** A rejection handler that ignores the failure of one request, but not of the connection. */
+export function rethrowConnectionFailure(error: unknown): void {
+  if (getFailureState(error)) throw error;
+}

@@ -55,7 +55,7 @@ export const assetSchema = z.object({
   sha256: sha256Schema.optional(),
   type: mediaTypeSchema,
   origin: z.enum(['generated', 'imported', 'upscaled']),
-  /** Both URIs are relative to the document directory, which moves between iOS updates. */
+  /** Both URIs omit the document directory, whose path an iOS update can change. */
   localUri: z.string(),
   thumbnailUri: z.string().optional(),
   sizeBytes: z.int(),

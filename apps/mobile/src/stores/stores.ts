@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { DeviceServices } from '../device/types';
+import type { AppErrorCode } from '../utils/appError';
 import {
   assetSchema,
   draftSchema,
@@ -22,6 +23,8 @@ export interface Connection extends Partial<
   Pick<QueuePage, 'runningJob' | 'engineState' | 'otherDeviceJobCount'>
 > {
   state: ConnectionState;
+  /** Set while `state` is `offline` although the host answers. */
+  errorCode?: AppErrorCode;
   lastSeenAt?: string;
 }
 

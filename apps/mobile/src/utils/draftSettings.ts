@@ -1,12 +1,10 @@
 import {
-  getModelKey,
   getResultMediaType,
   getUpscaledSize,
   imageResolutionSchema,
   type ImageSize,
   type JobKind,
   type Mode,
-  type Model,
   type Settings,
   UPSCALER_MODEL_KEY,
   VIDEO_MODE_SETTINGS,
@@ -16,6 +14,7 @@ import {
 
 import type { Draft, Host } from '../stores/records';
 import { AppError } from './appError';
+import { findModel } from './hostModels';
 import { suggestMaskKeyword } from './maskKeyword';
 
 const MODES_BY_PREFERENCE: Mode[] = ['speed', 'quality', 'ultra'];
@@ -32,22 +31,6 @@ export function getDraftVideoResolution(draft: Draft, host: Host): VideoResoluti
 
 export function getDraftMaskKeyword(draft: Draft): string {
   return draft.maskKeyword ?? suggestMaskKeyword(draft.prompt);
-}
-
-export function findModel(host: Host, kind: JobKind, mode: Mode): Model | undefined {
-  const modelKey = getModelKey(getResultMediaType(kind), mode);
-  return host.models.find((model) => model.key === modelKey);
-}
-
-/** The mode's model, if the host has yet to download it. */
-export function findMissingModel(host: Host, kind: JobKind, mode: Mode): Model | undefined {
-  const model = kind === 'upscale' ? undefined : findModel(host, kind, mode);
-  return model && !host.installedModels.includes(model.key) ? model : undefined;
-}
-
-export function findAverageDurationSec(host: Host, kind: JobKind, mode: Mode): number | undefined {
-  return host.averageDurations.find((average) => average.kind === kind && average.mode === mode)
-    ?.durationSec;
 }
 
 export function buildGenerationSettings(draft: Draft, host: Host, seed: number): Settings {

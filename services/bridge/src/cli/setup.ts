@@ -87,16 +87,23 @@ async function askForPath(question: PathQuestion): Promise<string> {
 async function readCatalog(launchOptions: LaunchOptions) {
   const indicator = spinner({ indicator: 'timer' });
   indicator.start('Starting WanGP');
-  try {
-    const wangp = await launchWangp(launchOptions);
-    indicator.message('Reading WanGP’s models');
-    const candidates = await listCandidates(wangp.client, process.platform);
-    indicator.stop('WanGP is running');
-    return { wangp, candidates };
-  } catch (error) {
-    indicator.error('WanGP did not start');
-    throw new UserError(
-      `${(error as Error).message}\nCheck that this Python is the one that runs WanGP.`,
-    );
-  }
+  const rethrowWithAdvice =
+    (summary: string, advice: string) =>
+    (error: Error): never => {
+      indicator.error(summary);
+      throw new UserError(`${error.message}\n${advice}`);
+    };
+
+  const wangp = await launchWangp(launchOptions).catch(
+    rethrowWithAdvice('WanGP did not start', 'Check that this Python is the one that runs WanGP.'),
+  );
+  indicator.message('Reading WanGP’s models');
+  const candidates = await listCandidates(wangp.client, process.platform).catch(
+    rethrowWithAdvice(
+      'WanGP did not list its models',
+      'Update WanGP and Nearbrush, then try again.',
+    ),
+  );
+  indicator.stop('WanGP is running');
+  return { wangp, candidates };
 }

@@ -15,7 +15,7 @@ export function createProgressTracker() {
 
   return {
     recordProgress(report: EngineProgress): void {
-      // An engine that polls repeats its last report while the job is stuck.
+      // An engine that polls repeats its last report while the job is stalled.
       const fields = ['phase', 'progress', 'step'] as const;
       if (fields.some((field) => report[field] !== latest[field])) changedAtMs = Date.now();
       if (report.progress > maxProgress) maxProgress = Math.min(report.progress, 100);

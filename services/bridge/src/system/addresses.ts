@@ -1,4 +1,4 @@
-import type { NetworkInterfaceInfo } from 'node:os';
+import { hostname, type NetworkInterfaceInfo, networkInterfaces } from 'node:os';
 
 import { filterLocalHostnames, LIMITS } from '@nearbrush/protocol';
 
@@ -7,12 +7,25 @@ const VIRTUAL_ADAPTER_PATTERN =
 // A tunnel has no MAC address, and Windows names VirtualBox's adapter like a physical one.
 const VIRTUAL_MAC_PATTERN = /^(00:00:00|0a:00:27)/i;
 
+export const WILDCARD_HOSTS = ['0.0.0.0', '::'];
+
+export function getComputerName(): string {
+  return hostname().replace(/\..*/, '');
+}
+
+/** The addresses of a server on this computer that listens on `listenHost`. */
+export function listServerAddresses(listenHost: string): string[] {
+  return WILDCARD_HOSTS.includes(listenHost)
+    ? listLocalAddresses(networkInterfaces(), getComputerName())
+    : [listenHost];
+}
+
 /** Lists the addresses that a phone may use: LAN, then VPN and virtual, then the mDNS name. */
 export function listLocalAddresses(
-  networkInterfaces: NodeJS.Dict<NetworkInterfaceInfo[]>,
+  adapters: NodeJS.Dict<NetworkInterfaceInfo[]>,
   computerName: string,
 ): string[] {
-  const ipAddresses = Object.entries(networkInterfaces)
+  const ipAddresses = Object.entries(adapters)
     .flatMap(([name, entries = []]) =>
       entries
         .filter(({ family, internal }) => family === 'IPv4' && !internal)

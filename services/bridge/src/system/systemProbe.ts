@@ -3,12 +3,11 @@ import os from 'node:os';
 
 import type { Hardware } from '@nearbrush/protocol';
 
-import { listLocalAddresses } from './addresses';
+import { getComputerName, listServerAddresses } from './addresses';
 import { listGraphicsAdapters, selectGpu } from './gpu';
 import type { HardwareProbe } from './hardwareProbe';
 
 const GIGABYTE = 2 ** 30;
-const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 const OS_BY_PLATFORM: Partial<Record<NodeJS.Platform, Hardware['os']>> = {
   win32: 'windows',
   darwin: 'mac',
@@ -24,7 +23,6 @@ export async function createSystemProbe(
   listenHost: string,
   wangpDirectory: string,
 ): Promise<HardwareProbe> {
-  const name = os.hostname().replace(/\..*/, '');
   const fixedHardware = {
     os: OS_BY_PLATFORM[process.platform] ?? 'linux',
     ramGb: convertToRamGb(os.totalmem()),
@@ -33,11 +31,8 @@ export async function createSystemProbe(
   let freeDiskGb = 0;
 
   return {
-    getName: () => name,
-    listAddresses: () =>
-      WILDCARD_HOSTS.includes(listenHost)
-        ? listLocalAddresses(os.networkInterfaces(), name)
-        : [listenHost],
+    getName: getComputerName,
+    listAddresses: () => listServerAddresses(listenHost),
     async getHardware() {
       // Status keeps the last measurement while an external disk is disconnected.
       const disk = await statfs(wangpDirectory).catch(() => undefined);

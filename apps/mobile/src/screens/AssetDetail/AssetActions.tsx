@@ -52,7 +52,9 @@ export function IterateButton({ asset }: { asset: Asset }) {
 
   function openIteration() {
     const settings =
-      asset.origin === 'generated' && asset.settings ? convertSettingsToDraft(asset.settings) : {};
+      asset.origin === 'generated' && asset.settings
+        ? convertSettingsToDraft(asset.settings)
+        : { prompt: '', seed: undefined, autoMask: false, maskKeyword: undefined };
     if (asset.type === 'video') openDraft('i2v', { ...settings, sourceAssetId: parent?.id });
     else
       openDraft('edit', { ...settings, sourceAssetId: asset.id, referenceAssetId: reference?.id });

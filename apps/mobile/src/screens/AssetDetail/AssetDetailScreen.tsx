@@ -23,11 +23,11 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<'AssetDetai
   const index = assets.findIndex(({ id }) => id === assetId);
   const [previousAsset, asset, nextAsset] = [assets[index - 1], assets[index], assets[index + 1]];
 
-  function showAsset(neighbour: Asset | undefined) {
-    if (neighbour) navigation.setParams({ assetId: neighbour.id });
+  function showAsset(adjacentAsset: Asset | undefined) {
+    if (adjacentAsset) navigation.setParams({ assetId: adjacentAsset.id });
   }
 
-  function leaveDeletedAsset() {
+  function navigateAfterDeletion() {
     if (assets.length > 1) showAsset(nextAsset ?? previousAsset);
     else navigation.goBack();
   }
@@ -74,7 +74,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<'AssetDetai
       {isDeleteSheetOpen && (
         <DeleteAssetsSheet
           assetIds={[asset.id]}
-          onDelete={leaveDeletedAsset}
+          onDelete={navigateAfterDeletion}
           onClose={() => setIsDeleteSheetOpen(false)}
         />
       )}

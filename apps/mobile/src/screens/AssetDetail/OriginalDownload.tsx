@@ -26,7 +26,7 @@ export function OriginalDownload({ asset }: { asset: Asset }) {
   };
   if (!error)
     return <Banner tone="primary" icon="tray-arrow-down" title={t('assetDetail.downloading')} />;
-  if (!host || !getFailureState(error))
+  if (!host || getFailureState(error) !== 'offline')
     return <ErrorBanner error={error} action={host && retryAction} />;
   return (
     <Banner

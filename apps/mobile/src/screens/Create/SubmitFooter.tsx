@@ -14,7 +14,8 @@ import { requestNotificationPermission } from '../../services/notifications';
 import { submitDraft } from '../../services/submission';
 import { getFailureState } from '../../stores/connections';
 import type { Draft, Host } from '../../stores/records';
-import { findMissingModel, getDraftMode } from '../../utils/draftSettings';
+import { getDraftMode } from '../../utils/draftSettings';
+import { findMissingModel } from '../../utils/hostModels';
 import { formatGigabytes } from '../../utils/format';
 import { findDraftProblem } from './draftProblem';
 
@@ -44,7 +45,7 @@ export function SubmitFooter({ host, draft }: SubmitFooterProps) {
       }
       await requestNotificationPermission(app);
     } catch (error) {
-      if (getFailureState(error))
+      if (getFailureState(error) === 'offline')
         showToast({
           tone: 'danger',
           title: t('create.unanswered'),

@@ -6,9 +6,10 @@ import { useApp } from '../../hooks/useApp';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePermission } from '../../hooks/usePermission';
 import { exportAsset, runUpscale } from '../../services/export';
+import { rethrowConnectionFailure } from '../../stores/connections';
 import type { Asset, Host } from '../../stores/records';
 
-export type ExportStage = 'ready' | 'declined' | 'upscaling' | 'upscale_failed' | 'saved';
+type ExportStage = 'ready' | 'declined' | 'upscaling' | 'upscale_failed' | 'saved';
 
 /** The export flow: permission, an optional upscale on `upscaleHost`, then each save. */
 export function useExport(assets: Asset[], upscaleHost: Host | undefined) {
@@ -18,7 +19,7 @@ export function useExport(assets: Asset[], upscaleHost: Host | undefined) {
   const [stage, setStage] = useState<ExportStage>('ready');
   // After a failure, the next attempt resumes with the same job and skips the saved assets.
   const [upscaleJobId, setUpscaleJobId] = useState(() => createUuid());
-  const [savedCount, setSavedCount] = useState(0);
+  const [savedIds, setSavedIds] = useState<string[]>([]);
 
   async function upscaleAsset(host: Host, source: Asset) {
     setStage('upscaling');
@@ -34,12 +35,20 @@ export function useExport(assets: Asset[], upscaleHost: Host | undefined) {
   const action = useAsyncAction(async () => {
     if (!(await requestPermission())) return setStage('declined');
     setStage('ready');
-    for (const asset of assets.slice(savedCount)) {
+    const errors: unknown[] = [];
+    for (const asset of assets.filter(({ id }) => !savedIds.includes(id))) {
       const exportedAsset = upscaleHost ? await upscaleAsset(upscaleHost, asset) : asset;
       if (!exportedAsset || !navigation.isFocused()) return;
-      await exportAsset(app, exportedAsset);
-      setSavedCount((count) => count + 1);
+      try {
+        await exportAsset(app, exportedAsset);
+        setSavedIds((ids) => [...ids, asset.id]);
+      } catch (error) {
+        // One unavailable file must not block the others.
+        rethrowConnectionFailure(error);
+        errors.push(error);
+      }
     }
+    if (errors.length > 0) throw errors[0];
     setStage('saved');
   });
 
@@ -47,6 +56,6 @@ export function useExport(assets: Asset[], upscaleHost: Host | undefined) {
     ...action,
     stage: stage === 'declined' && isGranted ? 'ready' : stage,
     upscaleJobId,
-    savedCount,
+    savedCount: savedIds.length,
   };
 }

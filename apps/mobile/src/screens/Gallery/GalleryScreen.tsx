@@ -31,7 +31,7 @@ export function GalleryScreen() {
   const selection = useSelection(assets);
 
   function openAsset({ id }: Asset) {
-    navigation.navigate('AssetDetail', { assetId: id, filter });
+    navigation.navigate('AssetDetail', { assetId: id, filter: deferredFilter });
   }
 
   function renderEmptyState() {

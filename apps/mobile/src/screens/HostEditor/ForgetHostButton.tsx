@@ -41,7 +41,7 @@ function ForgetHostSheet({ host, onClose }: { host: Host; onClose(): void }) {
       message={t('settings.forget.message')}
       confirmLabel={t(warning ? 'settings.forget.confirmAnyway' : 'settings.forget.confirm')}
       onConfirm={() =>
-        forgetHost(app, host.id, { shouldPurge, isForced: warning !== undefined }).then(setWarning)
+        forgetHost(app, host.id, { shouldPurge, acceptedWarning: warning }).then(setWarning)
       }
       onClose={onClose}
     >

@@ -61,7 +61,7 @@ function HostForm({ host }: { host: Host }) {
           autoCorrect={false}
           enterKeyHint="done"
         />
-        <AddressFields form={addressForm} />
+        <AddressFields form={addressForm} onEdit={save.clearError} />
         <ErrorBanner error={save.error} />
         <ListCard>
           <LinkRow

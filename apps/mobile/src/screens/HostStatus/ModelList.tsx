@@ -4,7 +4,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { t } from '../../i18n';
 import type { Host } from '../../stores/records';
-import { findModel } from '../../utils/draftSettings';
+import { findModel } from '../../utils/hostModels';
 import { formatGigabytes, joinCaption } from '../../utils/format';
 
 export function ModelList({ host }: { host: Host }) {

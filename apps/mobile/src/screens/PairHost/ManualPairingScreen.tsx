@@ -43,7 +43,7 @@ export function ManualPairingScreen({ route }: ScreenProps<'ManualPairing'>) {
   }
 
   // On a small screen, the host card pushes the PIN and its error out of view.
-  function revealPin() {
+  function scrollToPin() {
     if (endpoint) scrollView.current?.scrollToEnd();
   }
 
@@ -54,7 +54,7 @@ export function ManualPairingScreen({ route }: ScreenProps<'ManualPairing'>) {
 
   return (
     <Screen title={t('pairing.manual')}>
-      <ScreenContent ref={scrollView} onContentSizeChange={revealPin}>
+      <ScreenContent ref={scrollView} onContentSizeChange={scrollToPin}>
         {cameraProblem && (
           <Banner
             tone="warning"
@@ -65,7 +65,7 @@ export function ManualPairingScreen({ route }: ScreenProps<'ManualPairing'>) {
           />
         )}
         <Text color="textMuted">{t('pairing.manualHint')}</Text>
-        <AddressFields form={addressForm} />
+        <AddressFields form={addressForm} onEdit={pairing.clearError} />
         <PairingErrorBanner error={lookup.error} />
         {endpoint && (
           <HeaderCard>
@@ -82,7 +82,7 @@ export function ManualPairingScreen({ route }: ScreenProps<'ManualPairing'>) {
           onChange={editPin}
           isRejected={['pin_rejected', 'pin_expired'].includes(getErrorCode(pairing.error))}
         />
-        {endpoint && <PairingErrorBanner error={pairing.error} />}
+        <PairingErrorBanner error={pairing.error} />
       </ScreenContent>
       <ScreenFooter>
         {/* Separate keys: a press that began on Find host must not end on Pair. */}

@@ -12,10 +12,9 @@ export function EraseSheet({ onClose }: { onClose(): void }) {
   const app = useApp();
   const navigation = useNavigation();
   const [unreachableHosts, setUnreachableHosts] = useState<Host[]>([]);
-  const isForced = unreachableHosts.length > 0;
 
   async function confirmErasure() {
-    const remainingHosts = await eraseEverything(app, { isForced });
+    const remainingHosts = await eraseEverything(app, unreachableHosts);
     if (remainingHosts.length > 0) return setUnreachableHosts(remainingHosts);
     onClose();
     navigation.reset({ index: 0, routes: [{ name: 'PairHost' }] });
@@ -25,7 +24,9 @@ export function EraseSheet({ onClose }: { onClose(): void }) {
     <ConfirmSheet
       title={t('privacy.erase.title')}
       message={t('privacy.erase.message')}
-      confirmLabel={t(isForced ? 'privacy.erase.confirmAnyway' : 'privacy.erase.confirm')}
+      confirmLabel={t(
+        unreachableHosts.length > 0 ? 'privacy.erase.confirmAnyway' : 'privacy.erase.confirm',
+      )}
       onConfirm={confirmErasure}
       onClose={onClose}
     >

@@ -22,7 +22,7 @@ export function QueueSummary({
   queue: ReturnType<typeof buildQueue>;
 }) {
   const app = useApp();
-  const wait = useEstimatedWait(hostId, queue.totalWaitSec);
+  const waitText = useEstimatedWait(hostId, queue.totalWaitSec);
   const otherJobCount = useConnection(hostId, (connection) => connection.otherDeviceJobCount ?? 0);
   const [jobsToStop, setJobsToStop] = useState<Job[]>();
   const closeSheet = () => setJobsToStop(undefined);
@@ -33,7 +33,7 @@ export function QueueSummary({
         <Text color="textMuted" style={LAYOUT.fill}>
           {joinCaption(
             t('queue.jobCount', { count: queue.unfinishedCount }),
-            wait && t('queue.doneIn', { duration: wait }),
+            waitText && t('queue.doneIn', { duration: waitText }),
             otherJobCount > 0 && t('queue.otherJobs', { count: otherJobCount }),
           )}
         </Text>

@@ -1,4 +1,5 @@
-import { memo, useState } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -31,11 +32,9 @@ export const UnfinishedJobRow = memo(function UnfinishedJobRow({
   const { stopJob } = useJobActions(job);
   const runningJob = useRunningJob(job);
   const isStopping = useSession((session) => session.stoppingJobIds.includes(job.id));
-  const wait = useEstimatedWait(job.hostId, waitSec);
-  // A recycled row keeps its state, so the state names its job.
-  const [swipedJobId, setSwipedJobId] = useState<string>();
+  const waitText = useEstimatedWait(job.hostId, waitSec);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [job.id]);
 
-  const isSwiped = swipedJobId === job.id;
   const isRunning = job.state === 'running';
   const isPending = job.state === 'pending';
   const phase = isStopping ? 'stopping' : runningJob?.phase;
@@ -71,8 +70,8 @@ export const UnfinishedJobRow = memo(function UnfinishedJobRow({
         enabled={!isPending}
         overshootRight={false}
         renderRightActions={renderStopButton}
-        onSwipeableOpenStartDrag={() => setSwipedJobId(job.id)}
-        onSwipeableClose={() => setSwipedJobId(undefined)}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}
         childrenContainerStyle={{ backgroundColor: colors.surface }}
       >
         <Touchable
@@ -90,7 +89,7 @@ export const UnfinishedJobRow = memo(function UnfinishedJobRow({
             subtitle={joinCaption(
               status,
               describeJobKind(job),
-              wait && t('queue.startsIn', { duration: wait }),
+              waitText && t('queue.startsIn', { duration: waitText }),
             )}
             subtitleColor={phase === 'stalled' ? 'warning' : undefined}
             trailing={

@@ -8,7 +8,7 @@ export function getJobTitle({ kind, settings }: Job): string {
     : formatPromptTitle(settings.prompt);
 }
 
-/** The job's kind and mode, such as "Edit · Speed". An upscale's title already says it all. */
+/** The job's kind and mode, such as "Edit · Speed". An upscale's title already names its kind. */
 export function describeJobKind({ kind, settings }: Job): string | undefined {
   const mode = t(`common.modes.${settings.mode}`);
   if (kind === 'edit') return joinCaption(t('common.kinds.edit'), mode);

@@ -2,7 +2,7 @@ import { isFinalState } from '@nearbrush/protocol';
 
 import type { Host, Job } from '../../stores/records';
 import { compareDescending } from '../../utils/assets';
-import { findAverageDurationSec } from '../../utils/draftSettings';
+import { findAverageDurationSec } from '../../utils/hostModels';
 
 export interface JobItem {
   job: Job;

@@ -8,6 +8,7 @@ import { useApp } from '../../hooks/useApp';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
 import { clearLocalCache, listCachedAssets, sumSizeBytes } from '../../services/cache';
+import { waitUntilLibraryLoaded } from '../../services/lifecycle';
 import { formatBytes } from '../../utils/format';
 
 export function CacheRow() {
@@ -16,10 +17,11 @@ export function CacheRow() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [cachedBytes, setCachedBytes] = useState(0);
   // Summing the whole gallery after each download would be slow, so it happens on focus.
-  const measureCache = useCallback(
-    () => setCachedBytes(sumSizeBytes(listCachedAssets(app))),
-    [app],
-  );
+  const measureCache = useCallback(() => {
+    void waitUntilLibraryLoaded(app).then(() =>
+      setCachedBytes(sumSizeBytes(listCachedAssets(app))),
+    );
+  }, [app]);
   useFocusEffect(measureCache);
 
   async function clearCache() {

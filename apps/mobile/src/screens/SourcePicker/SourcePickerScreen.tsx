@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { AssetGrid } from '../../components/AssetGrid';
 import { ErrorBanner } from '../../components/Banner';
 import { Button, ButtonRow } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Screen, ScreenContent } from '../../components/Screen';
 import { useApp } from '../../hooks/useApp';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOpenDraft } from '../../hooks/useOpenDraft';
-import { useRecords } from '../../hooks/useStores';
+import { useRecords, useSession } from '../../hooks/useStores';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { importFromLibrary } from '../../services/imageImport';
@@ -21,6 +21,7 @@ export function SourcePickerScreen({ navigation, route }: ScreenProps<'SourcePic
   const { kind, field } = route.params;
   const app = useApp();
   const { openDraft } = useOpenDraft();
+  const isLibraryLoaded = useSession((session) => session.isLibraryLoaded);
   const assets = useRecords(app.stores.assets);
   const images = useMemo(() => filterAssets(assets, { mediaType: 'image' }), [assets]);
   const libraryImport = useAsyncAction(async () => selectAsset(await importFromLibrary(app)));
@@ -59,11 +60,14 @@ export function SourcePickerScreen({ navigation, route }: ScreenProps<'SourcePic
         <AssetGrid assets={images} onPress={selectAsset} />
       ) : (
         <ScreenContent>
-          <EmptyState
-            icon="image-multiple-outline"
-            title={t('create.picker.empty')}
-            detail={t('create.picker.emptyDetail')}
-          />
+          {!isLibraryLoaded && <LoadingState />}
+          {isLibraryLoaded && (
+            <EmptyState
+              icon="image-multiple-outline"
+              title={t('create.picker.empty')}
+              detail={t('create.picker.emptyDetail')}
+            />
+          )}
         </ScreenContent>
       )}
     </Screen>

@@ -1,11 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  buildGenerationSettings,
-  convertSettingsToDraft,
-  findMissingModel,
-  getDraftMode,
-} from '../draftSettings';
+import { buildGenerationSettings, convertSettingsToDraft, getDraftMode } from '../draftSettings';
+import { findMissingModel } from '../hostModels';
 import { buildDraft, buildHost } from './factories';
 
 function buildSettings(kind, fields, host = buildHost()) {

@@ -1,3 +1,4 @@
+import { settingsSchema } from '@nearbrush/protocol';
 import { z } from 'zod';
 
 const modelChoiceSchema = z.strictObject({
@@ -7,7 +8,7 @@ const modelChoiceSchema = z.strictObject({
 });
 
 const imageChoiceSchema = modelChoiceSchema.extend({
-  steps: z.int().min(1).max(1000),
+  steps: settingsSchema.shape.steps,
   loras: z.array(z.string()).optional(),
 });
 

@@ -1,3 +1,4 @@
+import { EngineError } from '../engine';
 import type { WangpClient } from './client';
 import { createWangpError, ignoreToolError } from './errors';
 import type { GalleryItem, JobSnapshot, WangpProgress } from './schemas';
@@ -16,7 +17,10 @@ export async function waitForOutput(
     // A mask job refuses cancellation, and runs to its end.
     if (signal.aborted) await client.cancelJob(wangpJobId).catch(ignoreToolError);
 
-    const { done, progress, result } = await client.pollJob(wangpJobId);
+    const { done, progress, result } = await client.pollJob(wangpJobId).catch(() => {
+      // WanGP may still be running the job, and would refuse the next ones until it is restarted.
+      throw new EngineError('interrupted', `get_job failed for WanGP job ${wangpJobId}`);
+    });
     if (done) {
       signal.throwIfAborted();
       return getOutput(result);
