@@ -33,20 +33,32 @@ export function createMediaFiles(mediaDirectory: string) {
   const listPaths = (file: FileKey) => [getFilePath(file), getThumbnailPath(file)];
   const removeFiles = (files: FileKey[]) => removePaths(files.flatMap(listPaths));
 
+  async function storeThumbnail(file: FileKey, imagePath = getFilePath(file)): Promise<void> {
+    await writeThumbnail(imagePath, getThumbnailPath(file));
+    await Promise.all([
+      syncPath(getThumbnailPath(file), 'r+'),
+      // Windows cannot sync a directory.
+      process.platform !== 'win32' && syncPath(mediaDirectory, 'r'),
+    ]);
+  }
+
   /** Resolves once the file and its thumbnail are durable, and leaves neither on failure. */
   async function storeFile(
     properties: MediaProperties,
-    writeFiles: (filePath: string, thumbnailPath: string) => Promise<void>,
+    writeMedia: (filePath: string) => Promise<void>,
+    posterPath?: string,
   ): Promise<StoredFile> {
     const file = { ...properties, fileId: randomUUID() };
+    const filePath = getFilePath(file);
     try {
-      await writeFiles(getFilePath(file), getThumbnailPath(file));
-      const [digest] = await Promise.all([
-        digestFile(getFilePath(file)),
-        ...listPaths(file).map((path) => syncPath(path, 'r+')),
-        // Windows cannot sync a directory.
-        process.platform !== 'win32' && syncPath(mediaDirectory, 'r'),
-      ]);
+      await writeMedia(filePath);
+      const tasks = [
+        digestFile(filePath),
+        syncPath(filePath, 'r+'),
+        storeThumbnail(file, posterPath),
+      ] as const;
+      // After a failure, a task that is still running could create a file that has been removed.
+      const [digest] = await Promise.all(tasks).finally(() => Promise.allSettled(tasks));
       return { ...file, ...digest };
     } catch (error) {
       await removeFiles([file]);
@@ -55,11 +67,11 @@ export function createMediaFiles(mediaDirectory: string) {
   }
 
   function storeImage(inputPath: string, image: ImageInfo, { isNormalized = false } = {}) {
-    return storeFile({ ...image, durationSec: null }, async (filePath, thumbnailPath) => {
-      if (isNormalized) await rename(inputPath, filePath);
-      else await writeNormalizedImage(inputPath, filePath, image.format);
-      await writeThumbnail(filePath, thumbnailPath);
-    });
+    return storeFile({ ...image, durationSec: null }, (filePath) =>
+      isNormalized
+        ? rename(inputPath, filePath)
+        : writeNormalizedImage(inputPath, filePath, image.format),
+    );
   }
 
   return {
@@ -98,13 +110,15 @@ export function createMediaFiles(mediaDirectory: string) {
       return storeImage(inputPath, image, { isNormalized: isPlainPng(bytes) });
     },
 
-    storeVideo: (inputPath: string, posterPath: string, video: Omit<MediaProperties, 'format'>) =>
-      storeFile({ ...video, format: 'mp4' }, async (filePath, thumbnailPath) => {
-        const bytes = await readFile(inputPath);
-        clearMp4Metadata(bytes);
-        await writeFile(filePath, bytes);
-        await writeThumbnail(posterPath, thumbnailPath);
-      }),
+    async storeVideo(
+      inputPath: string,
+      posterPath: string,
+      video: Omit<MediaProperties, 'format'>,
+    ) {
+      const bytes = await readFile(inputPath);
+      clearMp4Metadata(bytes);
+      return storeFile({ ...video, format: 'mp4' }, (path) => writeFile(path, bytes), posterPath);
+    },
   };
 }
 
