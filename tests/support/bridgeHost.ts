@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -97,7 +97,12 @@ export function listStartedJobIds(host) {
 
 export function findFilesContaining(directory, text) {
   return readdirSync(directory, { recursive: true }).filter((name) => {
-    const filePath = join(directory, name);
-    return statSync(filePath).isFile() && readFileSync(filePath).includes(text);
+    try {
+      return readFileSync(join(directory, name)).includes(text);
+    } catch (error) {
+      // The entry is a directory, or a running process has removed it.
+      if (['EISDIR', 'ENOENT'].includes(error.code)) return false;
+      throw error;
+    }
   });
 }

@@ -5,7 +5,7 @@ import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 
-import { expectError, pairClient } from '../../support/bridgeClient';
+import { expectError } from '../../support/bridgeClient';
 import {
   createDataDirectory,
   findFilesContaining,

@@ -11,6 +11,7 @@ import { getAssetTitle } from '../utils/assets';
 import { formatDay, formatVideoLength } from '../utils/format';
 import { PictureBadge } from './Badge';
 import { Icon } from './Icon';
+import { LIST_PROPS } from './listProps';
 import { Section } from './Section';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
@@ -41,7 +42,7 @@ export function AssetGrid({ assets, selectedIds, onPress, onLongPress }: AssetGr
       overrideItemLayout={(layout, item) => {
         layout.span = typeof item === 'string' ? COLUMN_COUNT : 1;
       }}
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...LIST_PROPS}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       renderItem={({ item }) =>

@@ -3,7 +3,6 @@ import {
   getUpscaledSize,
   imageResolutionSchema,
   type ImageSize,
-  type JobKind,
   type Mode,
   type Settings,
   UPSCALER_MODEL_KEY,

@@ -5,6 +5,7 @@ import { RefreshControl } from 'react-native';
 
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { HostTabScreen } from '../../components/HostTabScreen';
+import { LIST_PROPS } from '../../components/listProps';
 import { ScreenContent } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useApp } from '../../hooks/useApp';
@@ -88,7 +89,7 @@ function QueueList({ host }: { host: Host }) {
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.job.id)}
         getItemType={(item) => (typeof item === 'string' ? item : item.job.state)}
-        maintainVisibleContentPosition={{ disabled: true }}
+        {...LIST_PROPS}
         refreshControl={refreshControl}
         contentContainerStyle={LAYOUT.listContent}
       />
