@@ -1,15 +1,15 @@
-import { useMemo } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Caption } from '../../components/Text';
 import { useApp } from '../../hooks/useApp';
 import { useRecords } from '../../hooks/useStores';
 import { t } from '../../i18n';
 import { listMissingFiles } from '../../services/download';
-import { hasFile } from '../../services/mediaFiles';
 import { LAYOUT, SPACING } from '../../theme/theme';
 import { joinCaption } from '../../utils/format';
+
+const COUNT_INTERVAL_MS = 1000;
 
 /** Counts the downloads and deletions that are waiting for a host. */
 export function PendingTransfers() {
@@ -17,18 +17,19 @@ export function PendingTransfers() {
   const hosts = useRecords(app.stores.hosts);
   const assets = useRecords(app.stores.assets);
   const tombstones = useRecords(app.stores.tombstones);
+  const [downloadCount, setDownloadCount] = useState(0);
 
-  const missingOriginals = useMemo(
-    () =>
-      listMissingFiles(app, assets, hosts).filter(
-        ({ asset, localUri }) => localUri === asset.localUri,
-      ),
-    [app, assets, hosts],
-  );
-  const downloadCount = useStore(
-    app.stores.files,
-    () => missingOriginals.filter(({ localUri }) => !hasFile(app, localUri)).length,
-  );
+  // Counting scans the whole gallery, so it follows a timer and not each download.
+  useEffect(() => {
+    const timer = setInterval(countDownloads, COUNT_INTERVAL_MS);
+    function countDownloads() {
+      const assetIds = new Set(listMissingFiles(app, assets, hosts).map(({ asset }) => asset.id));
+      setDownloadCount(assetIds.size);
+      if (assetIds.size === 0) clearInterval(timer);
+    }
+    return () => clearInterval(timer);
+  }, [app, assets, hosts]);
+
   const text = joinCaption(
     downloadCount > 0 && t('gallery.downloadsWaiting', { count: downloadCount }),
     ...hosts.map(({ id, name }) => {

@@ -12,7 +12,7 @@ import type { Asset } from '../../stores/records';
 import { LAYOUT, SPACING, useColors } from '../../theme/theme';
 import { fitSize, getAssetTitle } from '../../utils/assets';
 
-const MAX_ZOOM_SCALE = 8;
+const SMALL_IMAGE_MAX_SCALE = 3;
 // A larger bitmap can exceed the size that Android's canvas draws.
 const MAX_DECODED_SIDE_PX = 4096;
 
@@ -23,11 +23,7 @@ export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewe
   return (
     <View style={[LAYOUT.fill, styles.viewer, { backgroundColor: useColors().mediaBackground }]}>
       <StatusBar barStyle="light-content" />
-      {asset && uri && (
-        <ResumableZoom maxScale={MAX_ZOOM_SCALE}>
-          <DetailedImage asset={asset} uri={uri} />
-        </ResumableZoom>
-      )}
+      {asset && uri && <ZoomableImage asset={asset} uri={uri} />}
       <View style={[styles.closeButton, { top: insets.top + SPACING.small }]}>
         <IconButton
           icon="close"
@@ -42,29 +38,31 @@ export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewe
 }
 
 /** A phone decodes an image at its layout size, so this one is laid out large and scaled down. */
-function DetailedImage({ asset, uri }: { asset: Asset; uri: string }) {
+function ZoomableImage({ asset, uri }: { asset: Asset; uri: string }) {
   const window = useWindowDimensions();
   const { width, height } = fitSize(asset, window);
   const sidePx = Math.max(asset.width, asset.height);
   const displayedSidePx = Math.max(width, height) * window.scale;
   const layoutScale = Math.max(1, Math.min(sidePx, MAX_DECODED_SIDE_PX) / displayedSidePx);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={getAssetTitle(asset)}
-      style={[LAYOUT.center, { width, height }]}
-    >
+    <ResumableZoom maxScale={Math.max(SMALL_IMAGE_MAX_SCALE, asset.width / width)}>
       <View
-        style={{
-          width: width * layoutScale,
-          height: height * layoutScale,
-          transform: [{ scale: 1 / layoutScale }],
-        }}
+        accessible
+        role="img"
+        aria-label={getAssetTitle(asset)}
+        style={[LAYOUT.center, { width, height }]}
       >
-        <FileImage uri={uri} resizeMethod={sidePx > MAX_DECODED_SIDE_PX ? 'resize' : 'none'} />
+        <View
+          style={{
+            width: width * layoutScale,
+            height: height * layoutScale,
+            transform: [{ scale: 1 / layoutScale }],
+          }}
+        >
+          <FileImage uri={uri} resizeMethod={sidePx > MAX_DECODED_SIDE_PX ? 'resize' : 'none'} />
+        </View>
       </View>
-    </View>
+    </ResumableZoom>
   );
 }
 
