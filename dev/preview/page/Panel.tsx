@@ -60,6 +60,12 @@ function SelectRow<Value extends string>(props: SelectRowProps<Value>) {
   );
 }
 
+/** Also returns the app to the foreground, which makes it read the host's status at once. */
+async function updateHostSettings(changes: Parameters<typeof rpc.updateHostSettings>[0]) {
+  await rpc.updateHostSettings(changes);
+  document.querySelector('iframe')?.contentDocument?.dispatchEvent(new Event('visibilitychange'));
+}
+
 function FaultButtons() {
   const [injectedLabel, setInjectedLabel] = useState<string>();
   return (
@@ -94,19 +100,19 @@ export function Panel() {
           label="Hardware"
           options={HARDWARE_OPTIONS}
           defaultValue={settings.hardwarePreset}
-          onChange={(hardwarePreset) => rpc.updateHostSettings({ hardwarePreset })}
+          onChange={(hardwarePreset) => updateHostSettings({ hardwarePreset })}
         />
         <SelectRow
           label="Connection"
           options={{ none: 'Online', refuse: 'Offline', stall: 'Not responding' }}
           defaultValue={settings.connectionFault}
-          onChange={(connectionFault) => rpc.updateHostSettings({ connectionFault })}
+          onChange={(connectionFault) => updateHostSettings({ connectionFault })}
         />
         <SelectRow
           label="Queue"
           options={{ running: 'Running', paused: 'Paused' }}
           defaultValue={settings.workerState}
-          onChange={(workerState) => rpc.updateHostSettings({ workerState })}
+          onChange={(workerState) => updateHostSettings({ workerState })}
         />
       </section>
       <section>

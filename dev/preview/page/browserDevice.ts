@@ -5,7 +5,9 @@ import { fetchBlob, getFileUri, rpc } from './apiClient';
 import { pickImage } from './imagePicker';
 import { CodeScanner, PhotoCamera, VideoPlayer } from './mediaViews';
 
-const TOAST_DURATION_MS = 3000;
+const TOAST_DURATION_MS = 2500;
+// Chromium drops the downloads beyond ten in one second.
+const DOWNLOAD_INTERVAL_MS = 150;
 
 let toastTimer: number | undefined;
 
@@ -33,6 +35,7 @@ async function downloadFile(path: string) {
   link.href = URL.createObjectURL(await fetchBlob(getFileUri(path)));
   link.download = path.slice(path.lastIndexOf('/') + 1);
   link.click();
+  await new Promise((resolve) => window.setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
   URL.revokeObjectURL(link.href);
 }
 

@@ -4,7 +4,8 @@
   scrollbar-width: none;
 }
 input,
-textarea {
+textarea,
+[tabindex='-1'] {
   outline: none;
 }
 #app {
@@ -22,13 +23,15 @@ body > [style*='safe-area-inset-top'] {
 
 #toast:not(:empty) {
   position: fixed;
-  inset: calc(var(--top-inset) + 6px) 12px auto;
+  inset: 8px 12px auto;
+  width: fit-content;
+  margin: auto;
   z-index: 10000;
-  padding: 14px 16px;
+  padding: 6px 14px;
   border-radius: 18px;
   background: var(--text);
   color: var(--surface);
-  font-family: Geist-Medium;
+  font: 13px/18px Geist-Medium;
   pointer-events: none;
 }
 
