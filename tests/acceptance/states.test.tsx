@@ -10,6 +10,7 @@ import {
   pressButton,
   pressSheetButton,
   selectTab,
+  submitPrompt,
 } from '../support/renderAppActions';
 
 const FOX = { prompt: 'A red fox' };
@@ -61,6 +62,17 @@ describe('host problems', () => {
     interceptors.sendRequest = async () => ({ statusCode: 200, bodyText: '{}' });
 
     await expectText(/^This app and your computer don’t match/);
+  });
+
+  it('counts the jobs of a batch that a lost response left unsent', async () => {
+    const { host } = await renderApp({ isPaused: true });
+    await pressButton('Increase Variations');
+    await pressButton('Increase Variations');
+    host.dropNextResponse('POST /v1/jobs');
+
+    await submitPrompt(FOX.prompt);
+
+    await expectText('Your computer didn’t confirm 2 jobs.');
   });
 
   it('says that a stalled job is taking longer than usual', async () => {

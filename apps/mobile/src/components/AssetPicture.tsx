@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useFileUri } from '../hooks/useFileUri';
 import type { Asset } from '../stores/records';
-import { RADII, SPACING } from '../theme/theme';
+import { RADII, SIZES, SPACING } from '../theme/theme';
 import { fitSize } from '../utils/assets';
 import { FileImage, Thumbnail } from './Thumbnail';
 
@@ -31,5 +31,10 @@ export function AssetPicture({ asset, maxHeightFraction = 0.5, children }: Asset
 }
 
 const styles = StyleSheet.create({
-  picture: { alignSelf: 'center', borderRadius: RADII.card },
+  picture: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    alignSelf: 'center',
+    borderRadius: RADII.card,
+  },
 });

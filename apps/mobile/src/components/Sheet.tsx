@@ -33,7 +33,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
       >
         <Pressable
           accessible={false}
-          focusable={false}
+          tabIndex={-1}
           onPress={onClose}
           style={[LAYOUT.fill, { minHeight: insets.top + SPACING.gap }]}
         />

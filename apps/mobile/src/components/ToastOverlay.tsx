@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApp } from '../hooks/useApp';
 import { useSession } from '../hooks/useStores';
 import { RADII, SPACING, TONES, useColors } from '../theme/theme';
 import { Banner } from './Banner';
+import { Touchable } from './Touchable';
 
 const DISPLAY_DURATION_MS = { success: 2500, danger: 7000 };
 // Clears the tab bar, or a footer with one button.
@@ -28,7 +29,8 @@ export function ToastOverlay() {
 
   if (!toast) return null;
   return (
-    <View
+    <Touchable
+      onPress={() => session.setState({ toast: undefined })}
       style={[
         styles.toast,
         {
@@ -38,7 +40,7 @@ export function ToastOverlay() {
       ]}
     >
       <Banner {...toast} />
-    </View>
+    </Touchable>
   );
 }
 
@@ -49,6 +51,5 @@ const styles = StyleSheet.create({
     right: SPACING.gutter,
     borderWidth: 1,
     borderRadius: RADII.input + 1,
-    pointerEvents: 'none',
   },
 });

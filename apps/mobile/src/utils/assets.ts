@@ -28,19 +28,20 @@ export function getAssetTitle(asset: Asset): string {
 
 export interface AssetFilter {
   mediaType?: MediaType;
-  /** Matches a substring of the prompt, in any letter case. */
+  /** Each of its words must be a substring of the prompt, in any letter case. */
   query?: string;
 }
 
 /** The assets that the Gallery shows, newest first. */
 export function filterAssets(assets: Asset[], { mediaType, query = '' }: AssetFilter): Asset[] {
-  const searchText = normalizeSearchText(query);
+  const words = normalizeSearchText(query).split(' ').filter(Boolean);
+  function matchesQuery({ settings }: Asset) {
+    const prompt = normalizeSearchText(settings?.prompt ?? '');
+    return words.every((word) => prompt.includes(word));
+  }
   return assets
     .filter((asset) => !asset.deleted && (!mediaType || asset.type === mediaType))
-    .filter(
-      (asset) =>
-        !searchText || normalizeSearchText(asset.settings?.prompt ?? '').includes(searchText),
-    )
+    .filter((asset) => words.length === 0 || matchesQuery(asset))
     .sort(compareNewestFirst);
 }
 

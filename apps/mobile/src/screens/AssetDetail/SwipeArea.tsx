@@ -35,7 +35,7 @@ export function SwipeArea({ accessibilityLabel, onPress, onSwipe, children }: Sw
   });
 
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View style={dragStyle}>
         {/* The release that ends a drag can also arrive as a press. */}
         <Touchable

@@ -32,6 +32,8 @@ export function SeedSheet({ seed, onChange, onClose }: SeedSheetProps) {
         onChangeText={setText}
         errorMessage={isInvalid ? t('create.seed.invalid', { maxSeed: LIMITS.maxSeed }) : undefined}
         inputMode="numeric"
+        autoFocus
+        onSubmitEditing={() => !isInvalid && applySeed(typedSeed)}
       />
       <Button
         label={t('common.done')}

@@ -1,23 +1,17 @@
 import { getResultMediaType } from '@nearbrush/protocol';
-import { useNavigation } from '@react-navigation/native';
-import { Keyboard } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ScreenFooter } from '../../components/Screen';
 import { Caption } from '../../components/Text';
-import { useApp } from '../../hooks/useApp';
 import { useAsset, useConnectionState } from '../../hooks/useStores';
-import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
-import { requestNotificationPermission } from '../../services/notifications';
-import { submitDraft } from '../../services/submission';
-import { getFailureState } from '../../stores/connections';
 import type { Draft, Host } from '../../stores/records';
 import { getDraftMode } from '../../utils/draftSettings';
 import { findMissingModel } from '../../utils/hostModels';
 import { formatGigabytes } from '../../utils/format';
 import { findDraftProblem } from './draftProblem';
+import { useSubmit } from './useSubmit';
 
 interface SubmitFooterProps {
   host: Host;
@@ -25,35 +19,10 @@ interface SubmitFooterProps {
 }
 
 export function SubmitFooter({ host, draft }: SubmitFooterProps) {
-  const app = useApp();
-  const navigation = useNavigation();
-  const { showToast, showError } = useToast();
+  const submitJobs = useSubmit(host, draft.id);
   const connectionState = useConnectionState(host.id);
   const problem = findDraftProblem(draft, host, useAsset(draft.sourceAssetId));
-  const isIncomplete = problem === 'source_missing' || problem === 'prompt_missing';
-
-  async function submitJobs() {
-    Keyboard.dismiss();
-    navigation.navigate('Main', { screen: 'Queue' });
-    try {
-      if ((await submitDraft(app, host, draft.id)) === 'already_received') {
-        showToast({
-          tone: 'success',
-          title: t('create.alreadyReceived'),
-          detail: t('create.alreadyReceivedDetail'),
-        });
-      }
-      await requestNotificationPermission(app);
-    } catch (error) {
-      if (getFailureState(error) === 'offline')
-        showToast({
-          tone: 'danger',
-          title: t('create.unanswered'),
-          detail: t('create.unansweredDetail'),
-        });
-      else showError(error);
-    }
-  }
+  const isIncomplete = problem?.endsWith('_missing');
 
   return (
     <ScreenFooter>

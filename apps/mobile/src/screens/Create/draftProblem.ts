@@ -19,8 +19,8 @@ export function findDraftProblem(draft: Draft, host: Host, source: Asset | undef
   if (draft.prompt.trim() === '') return 'prompt_missing';
   if (!promptSchema.safeParse(draft.prompt).success) return 'prompt_too_long';
 
-  const needsMaskKeyword = draft.id === 'edit' && draft.autoMask;
-  if (needsMaskKeyword && !maskKeywordSchema.safeParse(getDraftMaskKeyword(draft)).success)
-    return 'mask_keyword_invalid';
-  return undefined;
+  if (draft.id !== 'edit' || !draft.autoMask) return undefined;
+  const maskKeyword = getDraftMaskKeyword(draft);
+  if (maskKeyword.trim() === '') return 'mask_keyword_missing';
+  return maskKeywordSchema.safeParse(maskKeyword).success ? undefined : 'mask_keyword_too_long';
 }

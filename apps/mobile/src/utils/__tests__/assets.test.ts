@@ -16,6 +16,7 @@ describe('filterAssets', () => {
     ['ignores a blank query', { query: '  ' }, ['video', 'fox', 'photo']],
     ['filters by media type', { mediaType: 'image' }, ['fox', 'photo']],
     ['matches a substring in any letter case', { query: 'FO' }, ['video', 'fox']],
+    ['matches words in any order', { query: 'café fox' }, ['fox']],
     ['combines the media type and the query', { mediaType: 'video', query: 'fox' }, ['video']],
     ['normalizes apostrophes, spaces and accents', { query: "fox's cafe\u0301" }, ['fox']],
     ['matches pattern characters literally', { query: '(at' }, ['fox']],

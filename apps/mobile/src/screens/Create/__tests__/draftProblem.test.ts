@@ -8,8 +8,8 @@ it.each([
   ['prompt_too_long', '2,001 characters', { prompt: 'a'.repeat(2001) }],
   ['prompt_missing', 'a blank prompt', { prompt: ' \n' }],
   [undefined, 'a suggested mask keyword', { autoMask: true, prompt: 'Remove the hat' }],
-  ['mask_keyword_invalid', 'autoMask without a keyword', { autoMask: true }],
-  ['mask_keyword_invalid', 'a long keyword', { autoMask: true, maskKeyword: 'a'.repeat(101) }],
+  ['mask_keyword_missing', 'autoMask without a keyword', { autoMask: true }],
+  ['mask_keyword_too_long', 'a long keyword', { autoMask: true, maskKeyword: 'a'.repeat(101) }],
 ])('returns %s for an edit with %s', (expectedProblem, _, fields) => {
   const draft = buildDraft('edit', fields);
 
