@@ -38,7 +38,7 @@ export function BrandBanner() {
         />
       </Svg>
       <View style={[LAYOUT.tightRow, styles.label]}>
-        <Icon name="brush-variant" color="onScrim" />
+        <Icon name="brush" color="onScrim" />
         <Text variant="heading" color="onScrim" allowFontScaling={false}>
           {t('common.appName')}
         </Text>
