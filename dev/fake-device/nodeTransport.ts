@@ -99,13 +99,15 @@ async function readResponse(
   return { statusCode, bodyText: '' };
 }
 
+/** Returns the stream of `bodyFilePath`, if there is one. */
 function writeBody(clientRequest: ClientRequest, { bodyText, bodyFilePath }: TransportRequest) {
   if (bodyFilePath === undefined) {
     clientRequest.end(bodyText);
-    return;
+    return undefined;
   }
   const file = createReadStream(bodyFilePath).on('error', (error) => clientRequest.destroy(error));
   file.pipe(clientRequest).on('close', () => file.destroy());
+  return file;
 }
 
 async function sendRequest(
@@ -120,17 +122,20 @@ async function sendRequest(
     ...(bodySizeBytes > 0 && { 'Content-Length': bodySizeBytes }),
   };
   const clientRequest = https.request(url, { agent, method, headers, timeout: timeoutMs });
+  const closed = new Promise((resolve) => clientRequest.on('close', resolve));
   let response: IncomingMessage | undefined;
   // Destroying the request would replace the error of a response in progress with ECONNRESET.
   clientRequest.on('timeout', () =>
     (response ?? clientRequest).destroy(createTimeoutError(timeoutMs)),
   );
+  const bodyFile = writeBody(clientRequest, request);
   try {
     response = await new Promise<IncomingMessage>((resolve, reject) => {
-      writeBody(clientRequest.on('response', resolve).on('error', reject), request);
+      clientRequest.on('response', resolve).on('error', reject);
     });
     return await readResponse(response, responseFilePath);
   } catch (error) {
+    clientRequest.destroy();
     // Like the native clients, repeat a GET whose pooled connection the host had already closed.
     const isReset = (error as NodeJS.ErrnoException).code === 'ECONNRESET';
     const isStale = isReset && clientRequest.reusedSocket && !response;
@@ -138,7 +143,9 @@ async function sendRequest(
     throw error;
   } finally {
     // The host can answer, with 401 for example, before it has read the whole upload.
-    if (!clientRequest.writableEnded) clientRequest.destroy();
+    if (bodyFile && bodyFile.bytesRead < bodySizeBytes) clientRequest.destroy();
+    // The socket returns to the pool when the request closes.
+    await closed;
   }
 }
 

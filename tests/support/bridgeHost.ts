@@ -10,8 +10,9 @@ import { onTestFinished, vi } from 'vitest';
 import { startFakeHost } from '../../dev/fake-host/fakeHost';
 import { createJobRequest, pairClient } from './bridgeClient';
 import { createImage } from './bridgeImages';
+import { readPeakMemoryMb } from './peakMemory';
 
-const MEMORY_CAP_KB = 500 * 1024;
+const MEMORY_CAP_MB = 500;
 
 export function createDataDirectory() {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'nearbrush-bridge-test-'));
@@ -36,13 +37,21 @@ export async function startPairedHost({ deviceId, isPaused, ...options } = {}) {
   return { host, events, client: await pairClient(host, deviceId) };
 }
 
-/** Runs the fake host as a separate process. On Linux, it cannot allocate more than 500 MB. */
+/** Kills `child` above the cap. `ulimit` would also count the address space that V8 reserves. */
+function enforceMemoryCap(child) {
+  const timer = setInterval(
+    () => readPeakMemoryMb(child.pid) > MEMORY_CAP_MB && child.kill('SIGKILL'),
+    10,
+  );
+  child.on('exit', () => clearInterval(timer));
+}
+
+/** Runs the fake host as a separate process, under a memory cap on Linux. */
 export async function spawnHost(flags = []) {
-  const nodeCommand = [process.execPath, '--import', 'tsx', 'dev/fake-host/main.ts', '--port', '0'];
-  const capCommand = ['sh', '-c', `ulimit -d ${MEMORY_CAP_KB} && exec "$@"`, 'sh'];
-  const [command, ...args] = [...(process.platform === 'linux' ? capCommand : []), ...nodeCommand];
-  const child = spawn(command, [...args, ...flags], { stdio: ['ignore', 'pipe', 'inherit'] });
+  const args = ['--import', 'tsx', 'dev/fake-host/main.ts', '--port', '0', ...flags];
+  const child = spawn(process.execPath, args, { stdio: ['ignore', 'pipe', 'inherit'] });
   const exit = once(child, 'exit');
+  if (process.platform === 'linux') enforceMemoryCap(child);
 
   async function kill(signal) {
     child.kill(signal);
