@@ -7,7 +7,7 @@ import { deleteFiles, listAssetUris } from './mediaFiles';
 export async function deleteAssets(context: AppContext, assetIds: string[]) {
   const { stores } = context;
   const pendingHostIds = stores.hosts.listRecords().map((host) => host.id);
-  const assets = assetIds.flatMap((id) => stores.assets.getRecord(id) ?? []);
+  const assets = stores.assets.getRecords(assetIds);
   addTombstones(
     context,
     assets.map(({ id }) => ({ id, resource: 'media', pendingHostIds })),
@@ -40,9 +40,7 @@ function addTombstones({ stores, poller }: AppContext, tombstones: Tombstone[]) 
 
 /** Erases what the phone's records hold about `ids`, apart from their lineage. It is idempotent. */
 export function applyTombstones(stores: Stores, ids: string[]) {
-  const assets = ids
-    .flatMap((id) => stores.assets.getRecord(id) ?? [])
-    .filter((asset) => !asset.deleted);
+  const assets = stores.assets.getRecords(ids).filter((asset) => !asset.deleted);
   const deletedIds = new Set<string | undefined>(assets.map((asset) => asset.id));
   const erasedPrompts = new Set(assets.map((asset) => asset.settings?.prompt).filter(Boolean));
   // A prompt stays in a draft while another variation or job still has it.

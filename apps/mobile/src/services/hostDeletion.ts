@@ -12,10 +12,14 @@ const DELETION_BATCH_SIZE = 100;
 
 /** Schedules the deletion again for each job or input that the host lists despite a tombstone. */
 export function reopenTombstones(stores: Stores, hostId: string, remoteJobs: RemoteJob[]) {
+  const listedIds = remoteJobs.flatMap((job) => [
+    job.id,
+    job.source?.assetId,
+    job.reference?.assetId,
+  ]);
   stores.tombstones.saveRecords(
-    remoteJobs
-      .flatMap(({ id, source, reference }) => [id, source?.assetId, reference?.assetId])
-      .flatMap((id) => stores.tombstones.getRecord(id) ?? [])
+    stores.tombstones
+      .getRecords(listedIds)
       .filter(({ pendingHostIds }) => !pendingHostIds.includes(hostId))
       .map((tombstone) => ({
         ...tombstone,
@@ -63,11 +67,9 @@ export async function sendPendingDeletions(context: CoreContext, hostId: string)
 
 function confirmDeletions(stores: Stores, hostId: string, ids: string[]) {
   stores.tombstones.saveRecords(
-    ids
-      .flatMap((id) => stores.tombstones.getRecord(id) ?? [])
-      .map((tombstone) => ({
-        ...tombstone,
-        pendingHostIds: tombstone.pendingHostIds.filter((id) => id !== hostId),
-      })),
+    stores.tombstones.getRecords(ids).map((tombstone) => ({
+      ...tombstone,
+      pendingHostIds: tombstone.pendingHostIds.filter((id) => id !== hostId),
+    })),
   );
 }

@@ -24,6 +24,10 @@ export function createRecordStore<Value extends { id: string }>(
   // An unreadable entry may belong to a later version, so it is never overwritten.
   const unreadableIds = new Set<string>();
 
+  function getRecord(id: string | undefined) {
+    return id === undefined ? undefined : getState().get(id);
+  }
+
   async function loadRecords() {
     const ids = await database.getAllKeys();
     const records = new Map<string, Value>();
@@ -75,7 +79,9 @@ export function createRecordStore<Value extends { id: string }>(
     getState,
     getInitialState,
     subscribe,
-    getRecord: (id: string | undefined) => (id === undefined ? undefined : getState().get(id)),
+    getRecord,
+    /** Skips each id that has no record. */
+    getRecords: (ids: (string | undefined)[]) => ids.flatMap((id) => getRecord(id) ?? []),
     listRecords: () => [...getState().values()],
     listUnreadableIds: () => [...unreadableIds],
     loadRecords,

@@ -18,7 +18,7 @@ import { useExport } from './useExport';
 export function ExportScreen({ route }: ScreenProps<'Export'>) {
   const { stores } = useApp();
   const host = useActiveHost();
-  const assets = route.params.assetIds.flatMap((id) => stores.assets.getRecord(id) ?? []);
+  const assets = stores.assets.getRecords(route.params.assetIds);
   const [firstAsset] = assets;
   const [size, setSize] = useState<ExportSize>('original');
   const exportFlow = useExport(assets, size === 'upscaled' ? host : undefined);
