@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createNodeTransport } from '../../dev/fake-device/nodeTransport';
 import { scripts } from '../../package.json';
-import { findFreePort } from '../../services/bridge/src/engine/wangp/process';
+import { findFreePort } from '../../services/bridge/src/system/findFreePort';
 import { killProcessTree } from '../../services/bridge/src/system/processes';
 import { createFakeWangp, isProcessRunning, SELECTION } from './fakeWangp';
 

@@ -1,10 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { type AddressInfo, createServer } from 'node:net';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { emptyDirectory } from '../../system/emptyDirectory';
+import { findFreePort } from '../../system/findFreePort';
 import { getCommandLine, killProcessTree } from '../../system/processes';
 import { connectMcpClient, createWangpClient, type WangpClient } from './client';
 import { getPrivateEnvironment, writePrivateConfig } from './privateConfig';
@@ -86,13 +87,6 @@ export async function launchWangp(
   }
 }
 
-export async function emptyDirectory(directory: string) {
-  for (const name of await readdir(directory)) {
-    // Windows refuses to delete a file for a moment after a process has closed it.
-    await rm(path.join(directory, name), { recursive: true, force: true, maxRetries: 5 });
-  }
-}
-
 /** Returns undefined when the server does not answer in time. */
 async function waitForServer(port: number, shouldRetry: () => boolean) {
   const deadlineMs = performance.now() + STARTUP_TIMEOUT_MS;
@@ -108,12 +102,4 @@ async function killOrphan(pidFilePath: string, engineDirectory: string) {
   const commandLine = pid > 0 ? await getCommandLine(pid) : '';
   const isOrphan = commandLine.includes('wgp.py') && commandLine.includes(engineDirectory);
   if (isOrphan) killProcessTree(pid);
-}
-
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
 }

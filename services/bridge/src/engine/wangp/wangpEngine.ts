@@ -1,10 +1,11 @@
 import { addAbortListener } from 'node:events';
 import path from 'node:path';
 
+import { emptyDirectory } from '../../system/emptyDirectory';
 import { type Engine, EngineError, type EngineJob, type RunJobOptions } from '../engine';
 import { type JobContext, runGeneration, runUpscale } from './jobs';
 import { createModelRegistry } from './modelRegistry';
-import { emptyDirectory, type LaunchOptions, launchWangp, type WangpProcess } from './process';
+import { type LaunchOptions, launchWangp, type WangpProcess } from './process';
 import type { Selection } from './selection';
 import { superviseWangp, type SupervisorEvent } from './supervisor';
 
